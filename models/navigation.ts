@@ -1,0 +1,43 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+
+/** Screens that open within their own tab, and over the tabs from anywhere else. */
+type RecordRoutes = {
+  Product: {productId: string};
+  Customer: {customerId: string};
+};
+
+export type ProductRoutes = Pick<RecordRoutes, 'Product'> & {
+  ProductList: undefined;
+};
+
+export type CustomerRoutes = Pick<RecordRoutes, 'Customer'> & {
+  /** `chosenId` is the record shown beside the list on a wide screen. */
+  CustomerList: {chosenId?: string} | undefined;
+};
+
+export type OrderRoutes = {
+  /** `only` is a stage, or `quote`. */
+  OrderList: {chosenId?: string; only?: string} | undefined;
+};
+
+export type TabRoutes = {
+  ProductsTab: NavigatorScreenParams<ProductRoutes> | undefined;
+  CustomersTab: NavigatorScreenParams<CustomerRoutes> | undefined;
+  OrdersTab: NavigatorScreenParams<OrderRoutes> | undefined;
+};
+
+export type RootRoutes = RecordRoutes & {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** The editor for a draft, and a read-only view of anything later. */
+  Order: {orderId: string};
+  Settings: undefined;
+  SyncQueue: undefined;
+};
+
+export type DrawerRoutes = {Main: NavigatorScreenParams<RootRoutes>};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}
