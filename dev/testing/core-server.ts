@@ -1,0 +1,44 @@
+import {ensureManager} from '../../server/accounts/users.service';
+import {buildCoreServer} from '../../server/core-app';
+import type {HttpServer} from '../../server/http/http-server';
+import type {CoreServices} from '../../server/services';
+import {injectedFetch} from '../stand-ins/injected-fetch';
+import {MemoryStore} from '../stand-ins/memory-store';
+import {TestClock} from '../stand-ins/test-clock';
+import {
+  ApiClient,
+  type Endpoint,
+  TEST_MANAGER,
+  TEST_PASSWORD,
+} from './api-client';
+
+/** A running server with an empty company, and its one manager signed in. */
+export interface TestServer extends Endpoint {
+  http: HttpServer;
+  clock: TestClock;
+  manager: ApiClient;
+  close: () => Promise<void>;
+}
+
+export async function addFirstManager(
+  services: CoreServices,
+  endpoint: Endpoint,
+): Promise<ApiClient> {
+  await ensureManager(services, {
+    ...TEST_MANAGER,
+    role: 'manager',
+    territoryIds: [],
+    password: TEST_PASSWORD,
+  });
+  return ApiClient.signIn(endpoint, TEST_MANAGER.email);
+}
+
+/** Sign-in, push and pull on the in-memory store. */
+export async function startMemoryServer(): Promise<TestServer> {
+  const clock = new TestClock();
+  const services = {records: new MemoryStore(), clock: clock.now};
+  const http = await buildCoreServer(services);
+  const endpoint = {url: 'https://linefolio.test', fetch: injectedFetch(http)};
+  const manager = await addFirstManager(services, endpoint);
+  return {...endpoint, http, clock, manager, close: () => http.close()};
+}

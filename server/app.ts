@@ -1,0 +1,13 @@
+import {buildCoreServer} from './core-app';
+import type {HttpServer} from './http/http-server';
+import type {LogOptions} from './http/logging';
+import type {Services} from './services';
+
+export async function buildServer(
+  services: Services,
+  log?: LogOptions,
+): Promise<HttpServer> {
+  const trustProxy = services.settings.TRUST_PROXY;
+  const server = await buildCoreServer(services, {log, trustProxy});
+  return server;
+}

@@ -1,0 +1,43 @@
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import type {ErrorReply} from '../../models/api';
+import {invalid, Refusal} from '../refusal';
+import {describeIssues} from './describe-issues';
+
+function asRefusal(error: FastifyError | Refusal): Refusal | undefined {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (error.validation) {
+    const issues = error.validation.map(({instancePath, message}) => ({
+      path: instancePath.split('/').filter(Boolean),
+      message,
+    }));
+    return invalid(describeIssues(issues));
+  }
+  const status = error.statusCode ?? 500;
+  return status < 500
+    ? new Refusal(
+        status,
+        status === 413 ? 'tooLarge' : 'invalid',
+        error.message,
+      )
+    : undefined;
+}
+
+/** Every error leaves in one shape, and only our own words leave at all. */
+export function replyWithError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  let refusal = asRefusal(error);
+  if (!refusal) {
+    request.log.error(error);
+    refusal = new Refusal(500, 'serverError', 'The server failed. Try again.');
+  }
+  const {status, code, message} = refusal;
+  return reply
+    .status(status)
+    .type('application/json')
+    .send({error: {code, message}} satisfies ErrorReply);
+}

@@ -1,0 +1,35 @@
+import type {Clock} from './clock';
+import {type Database, openDatabase} from './database/connection';
+import {migrate} from './database/migrate';
+import {createPostgresStore} from './database/postgres-store';
+import type {RecordStore} from './records/record-store';
+import type {Settings} from './settings';
+
+/** What sign-in, push and pull need. None of it has to be PostgreSQL. */
+export interface CoreServices {
+  records: RecordStore;
+  clock: Clock;
+}
+
+/** What the whole server is handed. */
+export interface Services extends CoreServices {
+  database: Database;
+  settings: Settings;
+  close: () => Promise<void>;
+}
+
+/** Connects and migrates. */
+export async function openServices(
+  settings: Settings,
+  clock: Clock,
+): Promise<Services> {
+  const database = await openDatabase(settings.DATABASE_URL);
+  await migrate(database);
+  return {
+    database,
+    settings,
+    clock,
+    records: createPostgresStore(database),
+    close: () => database.destroy(),
+  };
+}
