@@ -1,0 +1,31 @@
+import type {ComponentType} from 'react';
+import type {CoreDevice} from './core-device';
+import type {FilePicker, ShareSheet} from './exchange';
+
+export interface Notifications {
+  /** Asks at most once. */
+  askPermission(): Promise<void>;
+  /** Does nothing without permission. */
+  post(title: string, body: string): Promise<void>;
+}
+
+export interface DateInputProps {
+  label: string;
+  /** `YYYY-MM-DD` */
+  value: string | undefined;
+  onChange: (day: string | undefined) => void;
+}
+
+/** What keeps this device from being trusted with a day offline. */
+export type OfflineGap = 'https' | 'download' | 'install';
+
+/** Everything that the app needs from where it runs. An entry point hands it in. */
+export interface Device extends CoreDevice {
+  notifications: Notifications;
+  filePicker: FilePicker;
+  shareSheet: ShareSheet;
+  DateInput: ComponentType<DateInputProps>;
+  findOfflineGaps(): Promise<OfflineGap[]>;
+  /** The schemes that a typed server address may have. */
+  serverSchemes: readonly ('https' | 'http')[];
+}

@@ -1,0 +1,25 @@
+import {settings, signIn} from './account';
+import {common, shell} from './common';
+import {address, contacts, customers} from './customers';
+import {editor, orders, problems} from './orders';
+import {products, quantity} from './products';
+import {entities, sync} from './sync';
+import {validation} from './validation';
+
+export const en = {
+  address,
+  common,
+  contacts,
+  customers,
+  editor,
+  entities,
+  orders,
+  problems,
+  products,
+  quantity,
+  settings,
+  shell,
+  signIn,
+  sync,
+  validation,
+};

@@ -1,0 +1,36 @@
+import type {AppThunk} from '../../store';
+import type {Unsubscribe} from '../device/core-device';
+import {editsSaved} from '../features/records/outbox.slice';
+import {networkChanged, syncRequested} from '../features/sync/sync.slice';
+import {startSchedule} from '../sync/schedule';
+import {synchronize} from '../sync/synchronize';
+import {listen} from './listeners';
+
+const AFTER_EDIT_MS = 1500;
+
+/** Keeps the device in step with the server until it is stopped. */
+export const keepInSync =
+  (): AppThunk<Unsubscribe> =>
+  (dispatch, _getState, {device, http}) => {
+    const {syncWithin, stop} = startSchedule(() => dispatch(synchronize()));
+    const stops: Unsubscribe[] = [
+      stop,
+      dispatch(
+        listen({actionCreator: syncRequested, effect: () => syncWithin(0)}),
+      ),
+      dispatch(
+        listen({
+          actionCreator: editsSaved,
+          effect: () => syncWithin(AFTER_EDIT_MS),
+        }),
+      ),
+      device.onForeground(() => syncWithin(0)),
+      device.connectivity.watch(http.serverUrl, network => {
+        dispatch(networkChanged(network));
+        if (network.isConnected) {
+          syncWithin(0);
+        }
+      }),
+    ];
+    return () => stops.forEach(stopOne => stopOne());
+  };

@@ -1,0 +1,172 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type EnhancedStore,
+  type Reducer,
+  type ThunkDispatch,
+  type UnknownAction,
+  type UnsubscribeListener,
+} from '@reduxjs/toolkit';
+import {Mutex} from 'async-mutex';
+import {type Persistor, persistStore} from 'redux-persist';
+import type {CoreDevice, KeyValueStorage} from './src/device/core-device';
+import {
+  type CurrentOrderState,
+  currentOrderSlice,
+} from './src/features/orders/current-order.slice';
+import {
+  bookChanged,
+  bookReducer,
+  type BookState,
+  bookStateOf,
+} from './src/features/records/book.slice';
+import {
+  outboxReducer,
+  type OutboxState,
+  outboxUpdated,
+} from './src/features/records/outbox.slice';
+import {
+  accountName,
+  sessionEnded,
+  sessionSlice,
+  type SessionState,
+  signedOut,
+} from './src/features/session/session.slice';
+import {
+  settingsSlice,
+  type SettingsState,
+} from './src/features/settings/settings.slice';
+import {syncSlice, type SyncState} from './src/features/sync/sync.slice';
+import {serverApi} from './src/services';
+import {Http} from './src/services/http.service';
+import {StoredBook} from './src/sync/book/stored-book';
+import {Outbox} from './src/sync/outbox/outbox';
+import {asStorageError, guardStorage} from './src/sync/storage/guarded-storage';
+import {SmallState} from './src/sync/storage/small-state';
+
+export interface RootState {
+  session: SessionState;
+  settings: SettingsState;
+  sync: SyncState;
+  currentOrder: CurrentOrderState;
+  book: BookState;
+  outbox: OutboxState;
+  serverApi: ReturnType<typeof serverApi.reducer>;
+}
+
+/** What thunks and listeners are handed. */
+export interface Runtime {
+  device: CoreDevice;
+  http: Http;
+  outbox: Outbox;
+  book: StoredBook;
+  syncTurn: Mutex;
+}
+
+export type AppThunk<Result = void> = (
+  dispatch: AppDispatch,
+  getState: () => RootState,
+  runtime: Runtime,
+) => Result;
+
+export interface AppDispatch extends ThunkDispatch<
+  RootState,
+  Runtime,
+  UnknownAction
+> {
+  <Result>(thunk: AppThunk<Result>): Result;
+  (action: {type: 'listenerMiddleware/add'}): UnsubscribeListener;
+}
+
+export type AppStore = {dispatch: AppDispatch} & EnhancedStore<RootState>;
+
+/** A store holds one account's data. Signing in or out means closing it and opening another. */
+export interface OpenStore {
+  store: AppStore;
+  account: string;
+  /** Whether someone other than the user it was opened for is now signed in, or nobody. */
+  isStale: () => boolean;
+  /** Rejects, and stays open, if something could not be stored. */
+  close: () => Promise<void>;
+}
+
+const rootReducer = (
+  forDevice: SmallState,
+  forUser: SmallState,
+): Reducer<RootState> =>
+  combineReducers({
+    session: forDevice.persist('session', sessionSlice.reducer),
+    settings: forDevice.persist('settings', settingsSlice.reducer),
+    sync: forUser.persist('sync', syncSlice.reducer, ['lastSyncAt']),
+    currentOrder: forUser.persist('currentOrder', currentOrderSlice.reducer),
+    book: bookReducer,
+    outbox: outboxReducer,
+    serverApi: serverApi.reducer,
+  });
+
+const createStore = (reducer: Reducer<RootState>, runtime: Runtime): AppStore =>
+  configureStore({
+    reducer,
+    // These checks, like the developer tools, would walk the whole book at every action.
+    devTools: false,
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: runtime},
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createListenerMiddleware({extra: runtime}).middleware)
+        .concat(serverApi.middleware),
+  }) as AppStore;
+
+/** Reads everything first. If a read fails this rejects, and nothing has been written. */
+export async function openStore(device: CoreDevice): Promise<OpenStore> {
+  let isClosed = false;
+  const openStorage = (name: string): KeyValueStorage =>
+    guardStorage(device.openStorage(name), () => isClosed);
+  const forDevice = await SmallState.open(openStorage('linefolio'));
+  const session = await forDevice.peek<SessionState>('session');
+  const account = accountName(session);
+  const storage = openStorage(account);
+  const [
+    forUser,
+    outbox,
+    book = new StoredBook(storage, device.newId()),
+    token,
+  ] = await Promise.all([
+    SmallState.open(storage),
+    Outbox.open(storage),
+    StoredBook.open(storage),
+    device.secureStore.get(account).catch(asStorageError),
+  ]);
+
+  const http = new Http(device.fetch, session?.serverUrl ?? '', token);
+  const runtime = {device, http, outbox, book, syncTurn: new Mutex()};
+  const store = createStore(rootReducer(forDevice, forUser), runtime);
+  const persistor = await new Promise<Persistor>(resolve => {
+    const started: Persistor = persistStore(store, null, () =>
+      resolve(started),
+    );
+  });
+
+  outbox.onUpdate = updates => store.dispatch(outboxUpdated(updates));
+  http.onSessionEnded = () => store.dispatch(sessionEnded());
+  outbox.onUpdate(outbox.entries().map(entry => ({entry})));
+  store.dispatch(bookChanged(bookStateOf(book)));
+  if (!token) {
+    store.dispatch(signedOut());
+  }
+
+  return {
+    store,
+    account,
+    isStale: () => accountName(store.getState().session) !== account,
+    async close() {
+      await outbox.whenWritten();
+      await persistor.flush();
+      await Promise.all([forDevice.flush(), forUser.flush()]);
+      isClosed = true;
+    },
+  };
+}
