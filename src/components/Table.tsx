@@ -1,0 +1,152 @@
+import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View, type ViewStyle} from 'react-native';
+import {useTheme} from '../context/theme.context';
+import {SIZES} from '../utils/theme';
+import {Card, Divider} from './Card';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export interface Column<Item> {
+  title: string;
+  /** Text is set in the table's own style. */
+  cell: (item: Item) => ReactNode;
+  /** Makes the column sortable. */
+  compare?: (a: Item, b: Item) => number;
+  /** Its share of the width, 1 unless said, or a fixed `width`. */
+  flex?: number;
+  width?: number;
+  isFigure?: boolean;
+}
+
+export const compareText = (a: string, b: string): number =>
+  a < b ? -1 : a > b ? 1 : 0;
+
+interface Sort {
+  title: string;
+  direction: 1 | -1;
+}
+
+const cellStyle = <Item,>({
+  flex = 1,
+  width,
+  isFigure,
+}: Column<Item>): ViewStyle[] => [
+  styles.cell,
+  width ? {width} : {flex},
+  {justifyContent: isFigure ? 'flex-end' : 'flex-start'},
+];
+
+function Heading<Item>(props: {
+  column: Column<Item>;
+  sort: Sort | undefined;
+  onSort: (sort: Sort) => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {column, sort, onSort} = props;
+  const {title} = column;
+  const direction = sort?.title === title ? sort.direction : undefined;
+  const text = (
+    <Text variant="label" tone="soft" numberOfLines={1} className="shrink">
+      {title}
+    </Text>
+  );
+  return column.compare ? (
+    <Touchable
+      aria-label={t('common.sortBy', {name: title})}
+      onPress={() => onSort({title, direction: direction === 1 ? -1 : 1})}
+      style={cellStyle(column)}>
+      {text}
+      {direction && (
+        <Icon name={direction === 1 ? 'arrow-up' : 'arrow-down'} size={14} />
+      )}
+    </Touchable>
+  ) : (
+    <View style={cellStyle(column)}>{text}</View>
+  );
+}
+
+interface TableProps<Item> {
+  /** Keep it the same between renders, or a sorted table sorts again at each. */
+  columns: readonly Column<Item>[];
+  items: readonly Item[];
+  onPressRow?: (item: Item) => void;
+}
+
+/** A sortable table that scrolls under its headings. It needs a parent of bounded height. */
+export function Table<Item extends {id: string}>(
+  props: TableProps<Item>,
+): ReactElement {
+  const {columns, items, onPressRow} = props;
+  const {colors} = useTheme();
+  const [sort, setSort] = useState<Sort>();
+  const compare = columns.find(column => column.title === sort?.title)?.compare;
+  const sorted = useMemo(
+    () =>
+      compare && sort
+        ? [...items].sort((a, b) => compare(a, b) * sort.direction)
+        : items,
+    [items, compare, sort],
+  );
+
+  function renderRow({item}: {item: Item}): ReactElement {
+    const cells = columns.map(column => {
+      const content = column.cell(item);
+      return (
+        <View key={column.title} style={cellStyle(column)}>
+          {typeof content === 'string' ? (
+            <Text
+              variant="small"
+              isFigure={column.isFigure}
+              numberOfLines={2}
+              className="shrink">
+              {content}
+            </Text>
+          ) : (
+            content
+          )}
+        </View>
+      );
+    });
+    return onPressRow ? (
+      <Touchable onPress={() => onPressRow(item)} style={styles.row}>
+        {cells}
+      </Touchable>
+    ) : (
+      <View style={styles.row}>{cells}</View>
+    );
+  }
+
+  return (
+    <Card className="shrink overflow-hidden">
+      <View
+        style={[styles.row, styles.headings, {backgroundColor: colors.raised}]}>
+        {columns.map(column => (
+          <Heading
+            key={column.title}
+            column={column}
+            sort={sort}
+            onSort={setSort}
+          />
+        ))}
+      </View>
+      <FlatList
+        tabIndex={0}
+        data={sorted}
+        renderItem={renderRow}
+        ItemSeparatorComponent={Divider}
+        windowSize={3}
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', minHeight: 52, paddingHorizontal: 8},
+  headings: {minHeight: SIZES.target},
+  cell: {flexDirection: 'row', alignItems: 'center', gap: 4, padding: 6},
+});

@@ -1,0 +1,64 @@
+import type {ReactElement, ReactNode} from 'react';
+import {type FieldValues, useFormState} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useOverlays} from '../../context/overlays.context';
+import type {SchemaForm} from '../../hooks/useSchemaForm';
+import {Button} from '../Button';
+import {Notice} from '../Notice';
+import {Sheet} from '../Sheet';
+
+interface FormSheetProps<Values extends FieldValues> {
+  title: string;
+  form: SchemaForm<Values>;
+  saveLabel?: string;
+  /** A button beside Save, such as Delete. */
+  extraButton?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form in a sheet. It asks before it lets typed text go. */
+export function FormSheet<Values extends FieldValues>(
+  props: FormSheetProps<Values>,
+): ReactElement {
+  const {title, form, saveLabel, extraButton, onClose, children} = props;
+  const {t} = useTranslation();
+  const {confirm} = useOverlays();
+  const {isDirty, isSubmitting} = useFormState({control: form.control});
+
+  async function leave(): Promise<void> {
+    const mayLeave =
+      !isDirty ||
+      (await confirm({
+        title: t('common.discardTitle'),
+        message: t('common.discardMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+        isDestructive: true,
+      }));
+    if (mayLeave) {
+      onClose();
+    }
+  }
+
+  const footer = (
+    <View className="flex-1 gap-3">
+      {form.failure && <Notice accent="danger" title={form.failure} />}
+      <View className="flex-row gap-3">
+        {extraButton}
+        <Button
+          label={saveLabel ?? t('common.save')}
+          grow
+          isBusy={isSubmitting}
+          onPress={form.submit}
+        />
+      </View>
+    </View>
+  );
+  return (
+    <Sheet title={title} onClose={leave} footer={footer}>
+      {children}
+    </Sheet>
+  );
+}
