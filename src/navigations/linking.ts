@@ -1,0 +1,35 @@
+import type {LinkingOptions, PathConfigMap} from '@react-navigation/native';
+import type {DrawerRoutes} from '../../models/navigation';
+
+const TAB_PATHS = {
+  ProductsTab: {
+    path: 'products',
+    initialRouteName: 'ProductList',
+    screens: {ProductList: '', Product: ':productId'},
+  },
+  CustomersTab: {
+    path: 'customers',
+    initialRouteName: 'CustomerList',
+    screens: {CustomerList: '', Customer: ':customerId'},
+  },
+  OrdersTab: {path: 'orders', screens: {OrderList: ''}},
+};
+
+const ROOT_PATHS = {
+  Tabs: {screens: TAB_PATHS},
+  Order: 'order/:orderId',
+  Product: 'product/:productId',
+  Customer: 'customer/:customerId',
+  Settings: 'settings',
+  SyncQueue: 'sync',
+};
+
+/** Each screen's address, which makes a browser's Back, reload and links work. */
+export const linking: LinkingOptions<DrawerRoutes> = {
+  prefixes: [],
+  config: {
+    screens: {
+      Main: {path: 'app', initialRouteName: 'Tabs', screens: ROOT_PATHS},
+    } as PathConfigMap<DrawerRoutes>,
+  },
+};

@@ -1,0 +1,23 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import type {RootRoutes} from '../../models/navigation';
+import {CustomerDetailScreen} from '../screens/customers/customer-detail.screen';
+import {OrderScreen} from '../screens/orders/order.screen';
+import {ProductDetailScreen} from '../screens/products/product-detail.screen';
+import {PreferencesScreen} from '../screens/settings/settings.screen';
+import {SyncQueueScreen} from '../screens/sync/sync-queue.screen';
+import {STACK_DEFAULTS} from './screen-layout';
+import {Tabs} from './tabs';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+export const MainStack = (): ReactElement => (
+  <Stack.Navigator {...STACK_DEFAULTS}>
+    <Stack.Screen name="Tabs" component={Tabs} />
+    <Stack.Screen name="Order" component={OrderScreen} />
+    <Stack.Screen name="Product" component={ProductDetailScreen} />
+    <Stack.Screen name="Customer" component={CustomerDetailScreen} />
+    <Stack.Screen name="Settings" component={PreferencesScreen} />
+    <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+  </Stack.Navigator>
+);

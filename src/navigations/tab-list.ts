@@ -1,0 +1,36 @@
+import type {ParseKeys} from 'i18next';
+import type {ComponentType} from 'react';
+import type {TabRoutes} from '../../models/navigation';
+import type {IconName} from '../components/Icon';
+import {CustomersArea} from './customers.stack';
+import {OrdersArea} from './orders.stack';
+import {ProductsArea} from './products.stack';
+
+export interface TabEntry {
+  name: keyof TabRoutes;
+  title: ParseKeys;
+  icon: IconName;
+  Area: ComponentType;
+}
+
+/** The tab bar and the drawer both list these. */
+export const TAB_LIST: readonly TabEntry[] = [
+  {
+    name: 'ProductsTab',
+    title: 'products.title',
+    icon: 'tag-multiple-outline',
+    Area: ProductsArea,
+  },
+  {
+    name: 'CustomersTab',
+    title: 'customers.title',
+    icon: 'storefront-outline',
+    Area: CustomersArea,
+  },
+  {
+    name: 'OrdersTab',
+    title: 'orders.title',
+    icon: 'clipboard-text-outline',
+    Area: OrdersArea,
+  },
+];

@@ -1,0 +1,58 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Customer} from '../../../../models/customer';
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {PickerSheet} from '../../../components/PickerSheet';
+import {
+  searchCustomers,
+  selectActiveCustomers,
+} from '../../../features/customers/customers.selectors';
+import {useAppSelector} from '../../../hooks/useStore';
+import {describeCustomer} from '../describe-customer';
+import {CustomerSheet} from './CustomerSheet';
+
+interface CustomerPickerProps {
+  title: string;
+  onPick: (customer: Customer) => void;
+  onClose: () => void;
+}
+
+/** Chooses a customer, or adds one on the spot for a buyer who walked up. */
+export function CustomerPicker(props: CustomerPickerProps): ReactElement {
+  const {t} = useTranslation();
+  const customers = useAppSelector(selectActiveCustomers);
+  const [newName, setNewName] = useState<string>();
+  const renderFooter = (_found: unknown, query: string): ReactElement => (
+    <Button
+      label={t('customers.add')}
+      icon="plus"
+      kind="tinted"
+      grow
+      onPress={() => setNewName(query)}
+    />
+  );
+  return (
+    <PickerSheet
+      {...props}
+      items={customers}
+      search={searchCustomers}
+      describe={describeCustomer}
+      empty={
+        <EmptyState
+          icon="storefront-outline"
+          title={t('customers.emptyTitle')}
+          message={t('customers.emptyMessage')}
+        />
+      }
+      footer={renderFooter}>
+      {newName !== undefined && (
+        <CustomerSheet
+          suggestedName={newName}
+          onSaved={props.onPick}
+          onClose={() => setNewName(undefined)}
+        />
+      )}
+    </PickerSheet>
+  );
+}
