@@ -1,0 +1,38 @@
+import path from 'node:path';
+import {build, createServer, type Rolldown} from 'vite';
+import {serveBrowserApp} from '../server/http/browser-app';
+import type {HttpServer} from '../server/http/http-server';
+
+type Stop = () => Promise<void>;
+
+/** Serves the real build, which works offline, and builds it again at each change. */
+export async function serveRebuiltApp(server: HttpServer): Promise<Stop> {
+  const outDir = path.resolve('.dev/app');
+  const watcher = (await build({
+    logLevel: 'error',
+    build: {outDir, watch: {}},
+  })) as Rolldown.RolldownWatcher;
+  await new Promise<void>(resolve =>
+    watcher.on('event', ({code}) => (code === 'END' ? resolve() : undefined)),
+  );
+  await serveBrowserApp(server, outDir);
+  return () => watcher.close();
+}
+
+/** Serves the source with hot reloading and React's warnings. It cannot start offline. */
+export async function serveHotApp(server: HttpServer): Promise<Stop> {
+  const vite = await createServer({
+    logLevel: 'warn',
+    server: {middlewareMode: true, hmr: {server: server.server}},
+  });
+  server.addHook('onRequest', (request, reply, done) => {
+    if (request.is404) {
+      // Vite's hot reloading needs an inline script.
+      reply.raw.removeHeader('content-security-policy');
+      vite.middlewares(request.raw, reply.raw, done);
+    } else {
+      done();
+    }
+  });
+  return () => vite.close();
+}

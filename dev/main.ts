@@ -1,0 +1,34 @@
+import {buildServer} from '../server/app';
+import {systemClock} from '../server/clock';
+import {openServices} from '../server/services';
+import {runCommand, stopOnSignal} from '../server/startup';
+import {ensureDatabase, readDevSettings} from './databases';
+import {loadDemoCompany} from './demo/demo-company';
+import {DEMO_LOGINS, DEMO_PASSWORD} from './demo/logins';
+import {serveHotApp, serveRebuiltApp} from './live-app';
+
+runCommand(async () => {
+  const settings = readDevSettings();
+  await ensureDatabase(settings.DATABASE_URL);
+  const services = await openServices(settings, systemClock);
+  await loadDemoCompany(services);
+  const server = await buildServer(services, {level: 'warn'});
+  const serveApp = process.argv.includes('--hot')
+    ? serveHotApp
+    : serveRebuiltApp;
+  const stopLiveApp = await serveApp(server);
+  await server.listen({port: settings.PORT, host: settings.HOST});
+
+  console.log(`\nLinefolio is at http://localhost:${settings.PORT}\n`);
+  for (const {role, email} of Object.values(DEMO_LOGINS)) {
+    console.log(
+      `  ${role.padEnd(8)} ${email.padEnd(20)} password: ${DEMO_PASSWORD}`,
+    );
+  }
+
+  stopOnSignal(async () => {
+    await stopLiveApp();
+    await server.close();
+    await services.close();
+  });
+});
