@@ -1,0 +1,16 @@
+import {defineConfig} from '@playwright/test';
+import {chromiumOptions} from './dev/testing/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});
