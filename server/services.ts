@@ -2,6 +2,7 @@ import type {Clock} from './clock';
 import {type Database, openDatabase} from './database/connection';
 import {migrate} from './database/migrate';
 import {createPostgresStore} from './database/postgres-store';
+import {createThrottle, type Throttle} from './http/throttle';
 import type {RecordStore} from './records/record-store';
 import type {Settings} from './settings';
 
@@ -9,6 +10,7 @@ import type {Settings} from './settings';
 export interface CoreServices {
   records: RecordStore;
   clock: Clock;
+  throttle: Throttle;
 }
 
 /** What the whole server is handed. */
@@ -30,6 +32,7 @@ export async function openServices(
     settings,
     clock,
     records: createPostgresStore(database),
+    throttle: createThrottle(database, clock),
     close: () => database.destroy(),
   };
 }

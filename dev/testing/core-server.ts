@@ -1,6 +1,7 @@
 import {ensureManager} from '../../server/accounts/users.service';
 import {buildCoreServer} from '../../server/core-app';
 import type {HttpServer} from '../../server/http/http-server';
+import type {Throttle} from '../../server/http/throttle';
 import type {CoreServices} from '../../server/services';
 import {injectedFetch} from '../stand-ins/injected-fetch';
 import {MemoryStore} from '../stand-ins/memory-store';
@@ -20,6 +21,11 @@ export interface TestServer extends Endpoint {
   close: () => Promise<void>;
 }
 
+export const NO_THROTTLE: Throttle = {
+  spend: async () => {},
+  check: async () => {},
+};
+
 export async function addFirstManager(
   services: CoreServices,
   endpoint: Endpoint,
@@ -36,7 +42,11 @@ export async function addFirstManager(
 /** Sign-in, push and pull on the in-memory store. */
 export async function startMemoryServer(): Promise<TestServer> {
   const clock = new TestClock();
-  const services = {records: new MemoryStore(), clock: clock.now};
+  const services = {
+    records: new MemoryStore(),
+    clock: clock.now,
+    throttle: NO_THROTTLE,
+  };
   const http = await buildCoreServer(services);
   const endpoint = {url: 'https://linefolio.test', fetch: injectedFetch(http)};
   const manager = await addFirstManager(services, endpoint);

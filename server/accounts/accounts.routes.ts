@@ -28,7 +28,7 @@ export function accountRoutes(
         response: {200: signInReplySchema},
       },
     },
-    request => signIn(services, request.body),
+    request => signIn(services, {...request.body, from: request.ip}),
   );
 
   server.post(

@@ -1,9 +1,9 @@
 import {createHash, randomBytes} from 'node:crypto';
-import type {Credentials, SignInReply, User} from '../../models/user';
+import type {SignInReply, User} from '../../models/user';
 import {DAY_MS} from '../../rules/calendar';
 import {Refusal} from '../refusal';
 import type {CoreServices} from '../services';
-import {isRightPassword} from './passwords';
+import {type PasswordAttempt, tryPassword} from './password-attempts';
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 // Noting every single use would turn each pull into a write.
@@ -25,14 +25,13 @@ export async function startSession(
 
 export async function signIn(
   services: CoreServices,
-  {email, password}: Credentials,
+  attempt: PasswordAttempt,
 ): Promise<SignInReply> {
-  const login = await services.records.accounts.loginOf(email);
-  const isRight = await isRightPassword(login?.passwordHash, password);
-  if (!login?.user.active || !isRight) {
+  const user = await tryPassword(services, attempt);
+  if (!user) {
     throw new Refusal(401, 'wrongCredentials', 'Wrong email or password.');
   }
-  return startSession(services, login.user);
+  return startSession(services, user);
 }
 
 export const signOut = (

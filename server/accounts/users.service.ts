@@ -10,7 +10,8 @@ import {checkUnique} from '../records/integrity';
 import {type Workspace, writeRecords} from '../records/workspace';
 import {conflict, notFound, Refusal} from '../refusal';
 import type {CoreServices} from '../services';
-import {hashPassword, isRightPassword} from './passwords';
+import {tryPassword} from './password-attempts';
+import {hashPassword} from './passwords';
 import {startSession} from './sessions.service';
 
 async function addUser(
@@ -61,8 +62,12 @@ export async function changeOwnPassword(
   user: User,
   {currentPassword, password}: PasswordChange,
 ): Promise<SignInReply> {
-  const login = await services.records.accounts.loginOf(user.email);
-  if (!(await isRightPassword(login?.passwordHash, currentPassword))) {
+  const attempt = {
+    email: user.email,
+    password: currentPassword,
+    from: `the sessions of ${user.id}`,
+  };
+  if (!(await tryPassword(services, attempt))) {
     throw new Refusal(403, 'wrongPassword', 'That is not your password.');
   }
   await setPassword(services, user.id, password);
