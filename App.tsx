@@ -59,7 +59,7 @@ export function App({device}: {device: Device}): ReactElement {
         <DeviceContext value={device}>
           {status.phase === 'opening' && <OpeningScreen />}
           {status.phase === 'failed' && (
-            <StorageFailedScreen onRetry={status.retry} />
+            <StorageFailedScreen error={status.error} onRetry={status.retry} />
           )}
           {status.phase === 'open' && (
             <Provider key={status.account} store={status.store}>

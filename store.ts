@@ -42,6 +42,7 @@ import {serverApi} from './src/services';
 import {Http} from './src/services/http.service';
 import {StoredBook} from './src/sync/book/stored-book';
 import {Outbox} from './src/sync/outbox/outbox';
+import {checkFormat} from './src/sync/storage/format';
 import {asStorageError, guardStorage} from './src/sync/storage/guarded-storage';
 import {SmallState} from './src/sync/storage/small-state';
 
@@ -129,6 +130,7 @@ export async function openStore(device: CoreDevice): Promise<OpenStore> {
   const session = await forDevice.peek<SessionState>('session');
   const account = accountName(session);
   const storage = openStorage(account);
+  const stampFormat = await checkFormat(storage);
   const [
     forUser,
     outbox,
@@ -140,6 +142,7 @@ export async function openStore(device: CoreDevice): Promise<OpenStore> {
     StoredBook.open(storage),
     device.secureStore.get(account).catch(asStorageError),
   ]);
+  await stampFormat();
 
   const http = new Http(device.fetch, session?.serverUrl ?? '', token);
   const runtime = {device, http, outbox, book, syncTurn: new Mutex()};

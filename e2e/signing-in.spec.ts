@@ -23,7 +23,7 @@ test('a first sync that fails says so, and is tried again', async ({
   openApp,
 }) => {
   const app = await openApp(undefined, {serviceWorkers: 'block'});
-  await app.page.route('**/sync/pull*', route =>
+  await app.page.route('**/sync/**', route =>
     route.fulfill({contentType: 'text/html', body: 'Hotel Wi-Fi'}),
   );
   await app.fill({Email: company.rep.user.email, Password: TEST_PASSWORD});

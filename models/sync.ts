@@ -3,7 +3,7 @@ import {ENTITIES, type Entity, type RecordOf} from './entities';
 import {requiredText, type SyncedRecord} from './fields';
 import {LIMITS} from './limits';
 import {reasonSchema} from './reason';
-import type {Role} from './user';
+import {type Role, roleSchema} from './user';
 
 export const changeIdSchema = requiredText(LIMITS.code);
 
@@ -24,9 +24,13 @@ export type Edit<E extends Entity = Entity> = {
 /** `id` names the change, not the record. */
 export type Change<E extends Entity = Entity> = Edit<E> & {id: string};
 
+/** The epoch that the caller knows. Given one that is past, the server answers 409 `epochChanged`. */
+const knownEpoch = z.string().optional();
+
 // Changes are read one by one, so that a malformed one cannot stop the others.
 export const pushRequestSchema = z.object({
   changes: z.array(z.unknown()).max(LIMITS.changesPerPush),
+  epoch: knownEpoch,
 });
 
 export const resultSchema = z.discriminatedUnion('status', [
@@ -61,8 +65,7 @@ export const pullQuerySchema = z.object({
     .min(1)
     .max(LARGEST_PAGE)
     .default(LARGEST_PAGE),
-  /** Asks for `remaining`. */
-  count: z.stringbool().default(false),
+  epoch: knownEpoch,
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
@@ -80,6 +83,19 @@ export interface PullReply extends Delta {
   epoch: string;
   role: Role;
   serverTime: string;
-  /** About how many records are still to come after this page. */
-  remaining?: EntityCounts;
 }
+
+/** A download from scratch has two parts, so that all users share the larger one's pages. */
+export const BOOK_PARTS = ['common', 'own'] as const;
+export type BookPart = (typeof BOOK_PARTS)[number];
+
+/** On each page of a part but its last: the `since` of the next. */
+export const NEXT_PAGE_HEADER = 'x-linefolio-next';
+
+export const downloadPlanSchema = z.object({
+  epoch: z.string(),
+  role: roleSchema,
+  cursor: z.string(),
+  counts: z.partialRecord(z.enum(ENTITIES), z.number()),
+});
+export type DownloadPlan = z.infer<typeof downloadPlanSchema>;

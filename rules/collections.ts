@@ -21,3 +21,8 @@ export function groupBy<Item>(
 /** Each value once, without the missing ones. */
 export const distinct = <Value>(values: Iterable<Value | undefined>): Value[] =>
   [...new Set(values)].filter(value => value !== undefined);
+
+export const chunk = <Item>(items: readonly Item[], size: number): Item[][] =>
+  Array.from({length: Math.ceil(items.length / size)}, (_, at) =>
+    items.slice(at * size, (at + 1) * size),
+  );

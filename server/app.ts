@@ -1,6 +1,7 @@
 import {buildCoreServer} from './core-app';
 import type {HttpServer} from './http/http-server';
 import type {LogOptions} from './http/logging';
+import {recoveryRoutes} from './recovery/recovery.routes';
 import type {Services} from './services';
 
 export async function buildServer(
@@ -9,5 +10,6 @@ export async function buildServer(
 ): Promise<HttpServer> {
   const trustProxy = services.settings.TRUST_PROXY;
   const server = await buildCoreServer(services, {log, trustProxy});
+  recoveryRoutes(server, services);
   return server;
 }

@@ -5,6 +5,7 @@ import {
   type HttpServer,
 } from './http/http-server';
 import type {CoreServices} from './services';
+import {downloadRoutes} from './sync/download.routes';
 import {syncRoutes} from './sync/sync.routes';
 
 /** Sign-in, push and pull, on any record store. */
@@ -15,5 +16,6 @@ export async function buildCoreServer(
   const server = await createHttpServer(services, options);
   accountRoutes(server, services);
   syncRoutes(server, services);
+  downloadRoutes(server, services);
   return server;
 }

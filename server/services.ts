@@ -4,6 +4,7 @@ import {migrate} from './database/migrate';
 import {createPostgresStore} from './database/postgres-store';
 import {createThrottle, type Throttle} from './http/throttle';
 import type {RecordStore} from './records/record-store';
+import {noticeRestore} from './recovery/restores';
 import type {Settings} from './settings';
 
 /** What sign-in, push and pull need. None of it has to be PostgreSQL. */
@@ -27,6 +28,7 @@ export async function openServices(
 ): Promise<Services> {
   const database = await openDatabase(settings.DATABASE_URL);
   await migrate(database);
+  await noticeRestore(database, clock());
   return {
     database,
     settings,

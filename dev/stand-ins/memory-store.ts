@@ -42,7 +42,7 @@ export class MemoryStore implements RecordStore, Snapshot, Transaction {
     {userId: string; lastUsedAt: Date}
   >();
   private serials: Counters = {order: 0, quote: 0, account: 0};
-  private lastStamp = 0n;
+  private stamp = 0n;
 
   readonly accounts: AccountStore = {
     loginOf: async email => {
@@ -89,6 +89,8 @@ export class MemoryStore implements RecordStore, Snapshot, Transaction {
     (await this.find(entity, key, [value])).map(record => record.id);
 
   epoch: Snapshot['epoch'] = async () => this.currentEpoch;
+
+  lastStamp: Snapshot['lastStamp'] = async () => this.stamp;
 
   readLog: Snapshot['readLog'] = async (query, limit) =>
     this.logAfter(query).slice(0, limit);
@@ -150,16 +152,21 @@ export class MemoryStore implements RecordStore, Snapshot, Transaction {
     const {entity, id, audience} = announcement;
     const key = `${entity}/${id}/${audience}`;
     const clockStamp = BigInt(at.getTime()) * 1000n;
-    this.lastStamp =
-      clockStamp > this.lastStamp ? clockStamp : this.lastStamp + 1n;
+    this.stamp = clockStamp > this.stamp ? clockStamp : this.stamp + 1n;
     this.log.delete(key);
-    this.log.set(key, {...announcement, stamp: this.lastStamp});
+    this.log.set(key, {...announcement, stamp: this.stamp});
   }
 
-  private logAfter({after, audiences}: LogQuery): LogEntry[] {
-    return [...this.log.values()].filter(
-      ({stamp, audience}) =>
-        stamp > after && (audiences?.includes(audience) ?? true),
-    );
+  private logAfter({
+    after,
+    upTo = this.stamp,
+    audiences,
+    except,
+  }: LogQuery): LogEntry[] {
+    return [...this.log.values()]
+      .filter(({stamp}) => stamp > after && stamp <= upTo)
+      .filter(
+        ({audience}) => audiences?.includes(audience) ?? audience !== except,
+      );
   }
 }

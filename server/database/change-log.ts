@@ -28,22 +28,39 @@ export async function appendToLog(
   `.execute(database);
 }
 
+/** One condition for each audience, so that each is one index scan and other reps' entries cost nothing. */
+function stretchesOf({
+  after,
+  upTo,
+  audiences,
+  except,
+}: LogQuery): RawBuilder<unknown>[] {
+  const stamps =
+    upTo === undefined
+      ? sql`stamp > ${after}`
+      : sql`stamp > ${after} and stamp <= ${upTo}`;
+  return (
+    audiences?.map(audience => sql`${stamps} and audience = ${audience}`) ?? [
+      sql`${stamps} and audience <> ${except ?? ''}`,
+    ]
+  );
+}
+
+const UNION = sql` union all `;
+
 export async function readLog(
   database: Database,
-  {after, audiences}: LogQuery,
+  query: LogQuery,
   limit: number,
 ): Promise<LogEntry[]> {
-  const oldest = (condition: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
-    select entity, record_id as id, stamp from change_log
-    where stamp > ${after} and ${condition} order by stamp limit ${limit}
-  )`;
-  // One index scan for each audience, so that other reps' entries cost nothing.
-  const scans = audiences?.map(audience => sql`audience = ${audience}`) ?? [
-    sql`true`,
-  ];
+  const scans = stretchesOf(query).map(
+    stretch => sql`(
+      select entity, record_id as id, stamp from change_log
+      where ${stretch} order by stamp limit ${limit}
+    )`,
+  );
   const {rows} = await sql<{entity: Entity; id: string; stamp: string}>`
-    select * from (${sql.join(scans.map(oldest), sql` union all `)}) as entries
-    order by stamp limit ${limit}
+    select * from (${sql.join(scans, UNION)}) as entries order by stamp limit ${limit}
   `.execute(database);
   return rows.map(({entity, id, stamp}) => ({
     entity,
@@ -54,12 +71,20 @@ export async function readLog(
 
 export async function countLog(
   database: Database,
-  {after, audiences}: LogQuery,
+  query: LogQuery,
 ): Promise<EntityCounts> {
+  const scans = stretchesOf(query).map(
+    stretch => sql`select entity from change_log where ${stretch}`,
+  );
   const {rows} = await sql<{entity: Entity; count: number}>`
-    select entity, count(*)::integer from change_log
-    where stamp > ${after} ${audiences ? sql`and audience = any(${audiences})` : sql``}
-    group by entity
+    select entity, count(*)::integer from (${sql.join(scans, UNION)}) as entries group by entity
   `.execute(database);
   return Object.fromEntries(rows.map(({entity, count}) => [entity, count]));
+}
+
+export async function lastStamp(database: Database): Promise<bigint> {
+  const {rows} = await sql<{
+    max: string | null;
+  }>`select max(stamp) from change_log`.execute(database);
+  return BigInt(rows[0]?.max ?? 0);
 }

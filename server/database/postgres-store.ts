@@ -3,13 +3,14 @@ import {type RawBuilder, sql} from 'kysely';
 import type {Result} from '../../models/sync';
 import type {
   Counters,
+  RecordReader,
   RecordStore,
   Snapshot,
   Tombstone,
   Transaction,
 } from '../records/record-store';
 import {accountStore} from './account-store';
-import {countLog, readLog} from './change-log';
+import {countLog, lastStamp, readLog} from './change-log';
 import {selectList} from './columns';
 import {commitBatch} from './commit-batch';
 import type {Database} from './connection';
@@ -25,16 +26,21 @@ async function syncState<Row>(
   return rows[0] as Row;
 }
 
-const snapshotOf = (database: Database): Snapshot => ({
+const readerOf = (database: Database): RecordReader => ({
   ...recordReader(database),
-  readLog: (query, limit) => readLog(database, query, limit),
-  countLog: query => countLog(database, query),
   epoch: async () =>
     (await syncState<{epoch: string}>(database, sql`epoch`)).epoch,
 });
 
+const snapshotOf = (database: Database): Snapshot => ({
+  ...readerOf(database),
+  readLog: (query, limit) => readLog(database, query, limit),
+  countLog: query => countLog(database, query),
+  lastStamp: () => lastStamp(database),
+});
+
 const transactionOf = (database: Database): Transaction => ({
-  ...recordReader(database),
+  ...readerOf(database),
   findIds: (entity, key, value) => findIds(database, entity, key, value),
   commit: batch => commitBatch(database, batch),
 

@@ -51,7 +51,9 @@ function hasValue(
   }
 }
 
-export function recordReader(database: Database): RecordReader {
+export function recordReader(
+  database: Database,
+): Pick<RecordReader, 'get' | 'find'> {
   const find: RecordReader['find'] = async (entity, key, values) =>
     values.length === 0
       ? []

@@ -15,6 +15,7 @@ export interface RecordStore {
 }
 
 export interface RecordReader {
+  epoch(): Promise<string>;
   get<E extends Entity>(
     entity: E,
     ids: readonly string[],
@@ -29,8 +30,10 @@ export interface RecordReader {
 
 export interface LogQuery {
   after: bigint;
+  upTo?: bigint;
   /** Left out for a manager, who reads it all. */
   audiences?: readonly Audience[];
+  except?: Audience;
 }
 
 export interface LogEntry extends RecordRef {
@@ -38,7 +41,7 @@ export interface LogEntry extends RecordRef {
 }
 
 export interface Snapshot extends RecordReader {
-  epoch(): Promise<string>;
+  lastStamp(): Promise<bigint>;
   /** Oldest first. */
   readLog(query: LogQuery, limit: number): Promise<LogEntry[]>;
   countLog(query: LogQuery): Promise<EntityCounts>;

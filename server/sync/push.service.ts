@@ -7,6 +7,7 @@ import {loadPriceList} from '../records/price-list';
 import {writeRecords} from '../records/workspace';
 import {forbidden, invalid, Refusal} from '../refusal';
 import type {CoreServices} from '../services';
+import {checkEpoch} from './epoch';
 import {PushContext} from './push-context';
 import {type MalformedChange, readChange} from './read-change';
 import type {Outcome} from './writers/entity-writer';
@@ -87,8 +88,10 @@ export function push(
   services: CoreServices,
   user: User,
   sent: readonly unknown[],
+  knownEpoch?: string,
 ): Promise<Result[]> {
   return writeRecords(services, async workspace => {
+    await checkEpoch(workspace.transaction, knownEpoch);
     const changes = sent.map(change => readChange(change, workspace.now));
     const earlier = await workspace.transaction.results(
       user.id,

@@ -21,8 +21,8 @@ export function syncRoutes(server: HttpServer, services: CoreServices): void {
         response: {200: pushReplySchema},
       },
     },
-    async request => ({
-      results: await push(services, request.user, request.body.changes),
+    async ({user, body}) => ({
+      results: await push(services, user, body.changes, body.epoch),
       serverTime: services.clock().toISOString(),
     }),
   );

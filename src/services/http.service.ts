@@ -5,6 +5,7 @@ import {
 } from '../../models/api';
 
 export const QUICK_TIMEOUT_MS = 10_000;
+export const PAGE_TIMEOUT_MS = 60_000;
 
 /** The server did not answer, or what answered was not our server. */
 export class OfflineError extends Error {

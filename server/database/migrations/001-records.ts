@@ -217,7 +217,7 @@ create table change_log (
   stamp bigint not null unique,
   primary key (record_id, entity, audience)
 );
-create index on change_log (audience, stamp);
+create index on change_log (audience, stamp) include (entity);
 
 create table change_results (
   user_id uuid not null references users on delete cascade,
@@ -243,6 +243,8 @@ create table handovers (
 create table sync_state (
   is_only_row boolean primary key default true check (is_only_row),
   epoch uuid not null default gen_random_uuid(),
+  identity text,
+  restored_at timestamptz,
   last_order integer not null default 0,
   last_quote integer not null default 0,
   last_account integer not null default 0

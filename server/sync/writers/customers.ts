@@ -14,6 +14,22 @@ async function isTaken(
   return holders.some(holder => holder.id !== id);
 }
 
+/**
+ * Orders wait on a customer, so this refuses none for what its sender could
+ * not know: an account number that is taken, or terms since deleted.
+ */
+export async function saveLeniently(
+  workspace: Workspace,
+  customer: Customer,
+): Promise<void> {
+  const terms = await workspace.get('paymentTerms', customer.paymentTermId);
+  await saveCustomer(workspace, {
+    ...customer,
+    accountNo: (await isTaken(workspace, customer)) ? '' : customer.accountNo,
+    paymentTermId: terms?.id,
+  });
+}
+
 export const customerWriter: EntityWriter<'customers'> = {
   async put(context, sent) {
     const {workspace, user} = context;
@@ -24,15 +40,8 @@ export const customerWriter: EntityWriter<'customers'> = {
       const assignedRepId = sent.assignedRepId ?? stored?.assignedRepId;
       return saveCustomer(workspace, {...sent, assignedRepId});
     }
-    // Orders wait on a rep's new customer, so it is never refused for what
-    // the rep could not know: a number that is taken, or terms since deleted.
-    const terms = await workspace.get('paymentTerms', sent.paymentTermId);
-    return saveCustomer(workspace, {
-      ...sent,
-      accountNo: (await isTaken(workspace, sent)) ? '' : sent.accountNo,
-      paymentTermId: terms?.id,
-      assignedRepId: stored ? stored.assignedRepId : user.id,
-    });
+    const assignedRepId = stored ? stored.assignedRepId : user.id;
+    return saveLeniently(workspace, {...sent, assignedRepId});
   },
 
   checkDelete: (context, stored) => context.checkHolds('customers', stored.id),

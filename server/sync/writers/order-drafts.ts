@@ -45,7 +45,7 @@ async function admit(
 }
 
 /** Terms or a promotion deleted while the device was away do not cost it the order. */
-async function withoutDeadLinks(
+export async function withoutDeadLinks(
   workspace: Workspace,
   order: Order,
 ): Promise<Order> {
@@ -64,7 +64,10 @@ async function withoutDeadLinks(
   };
 }
 
-async function convertQuote(workspace: Workspace, order: Order): Promise<void> {
+export async function convertQuote(
+  workspace: Workspace,
+  order: Order,
+): Promise<void> {
   const quote = await workspace.get('orders', order.sourceQuoteId);
   if (quote && canConvert(quote)) {
     await workspace.put('orders', {

@@ -12,7 +12,7 @@ export const bookChanged = createAction<BookState>('book/changed');
 
 export const bookStateOf = (book: StoredBook): BookState => ({
   tables: book.tables(),
-  isComplete: book.mark?.isComplete ?? false,
+  isComplete: book.isWhole,
 });
 
 const initialState: BookState = {

@@ -1,5 +1,5 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {byEntity, ENTITIES, type Entity} from '../../../models/entities';
+import {byEntity, type Entity} from '../../../models/entities';
 import type {EntityCounts} from '../../../models/sync';
 import type {Network} from '../../device/core-device';
 import type {Failure} from '../../services/failure';
@@ -16,7 +16,7 @@ export interface SyncState {
   failure?: Failure;
   lastSyncAt?: string;
   network: Network;
-  /** Of the latest pull. */
+  /** Of a download from scratch. */
   progress?: Record<Entity, Progress>;
 }
 
@@ -54,30 +54,16 @@ export const syncSlice = createSlice({
     networkChanged(state, {payload}: PayloadAction<Network>) {
       state.network = payload;
     },
-    /** Only a pull's first page says how much remains. */
-    pagePulled(
+    downloadAdvanced(
       state,
       {
         payload,
-      }: PayloadAction<{
-        received: Record<Entity, number>;
-        remaining?: EntityCounts;
-      }>,
+      }: PayloadAction<{done: Record<Entity, number>; total: EntityCounts}>,
     ) {
-      const {received, remaining} = payload;
-      if (remaining) {
-        state.progress = byEntity(entity => ({
-          done: 0,
-          total: received[entity] + (remaining[entity] ?? 0),
-        }));
-      }
-      for (const entity of ENTITIES) {
-        const progress = state.progress?.[entity];
-        if (progress) {
-          progress.done += received[entity];
-          progress.total = Math.max(progress.total, progress.done);
-        }
-      }
+      state.progress = byEntity(entity => ({
+        done: payload.done[entity],
+        total: Math.max(payload.done[entity], payload.total[entity] ?? 0),
+      }));
     },
   },
   selectors: {
@@ -92,6 +78,6 @@ export const {
   syncSucceeded,
   syncFailed,
   networkChanged,
-  pagePulled,
+  downloadAdvanced,
 } = syncSlice.actions;
 export const {selectIsOnline, selectLastSyncAt} = syncSlice.selectors;

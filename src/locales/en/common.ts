@@ -47,6 +47,8 @@ export const shell = {
   cannotOpenTitle: 'Linefolio cannot open its storage',
   cannotOpenMessage:
     'Nothing has been changed or lost. If the device is full, make some room, then try again.',
+  newerDataMessage:
+    'It was written by a newer version of the app. Update the app; nothing has been changed or lost.',
   crashTitle: 'This screen failed',
   crashMessage: 'Everything that you saved is safe on this device.',
   otherTabTitle: 'Linefolio is open in another tab',

@@ -5,6 +5,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Logo} from '../../components/Logo';
 import {BareScreen} from '../../components/shell/BareScreen';
 import {Skeleton} from '../../components/Skeleton';
+import {NewerFormatError} from '../../sync/storage/format';
 
 export function OpeningScreen(): ReactElement {
   const {t} = useTranslation();
@@ -22,8 +23,10 @@ export function OpeningScreen(): ReactElement {
 }
 
 export function StorageFailedScreen({
+  error,
   onRetry,
 }: {
+  error: unknown;
   onRetry: () => void;
 }): ReactElement {
   const {t} = useTranslation();
@@ -33,7 +36,11 @@ export function StorageFailedScreen({
         icon="database-alert-outline"
         accent="danger"
         title={t('shell.cannotOpenTitle')}
-        message={t('shell.cannotOpenMessage')}
+        message={t(
+          error instanceof NewerFormatError
+            ? 'shell.newerDataMessage'
+            : 'shell.cannotOpenMessage',
+        )}
         action={{label: t('common.retry'), onPress: onRetry}}
       />
     </BareScreen>

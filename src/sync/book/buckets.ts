@@ -1,7 +1,5 @@
 import type {SyncedRecord} from '../../../models/fields';
-
-// Android cannot read back a value over about 2 MB. At three bytes a letter, this stays under 1 MB.
-const MOST_LETTERS = 330_000;
+import {packBuckets, unpackBucket} from '../../../models/packed';
 
 export interface BucketText {
   index: number;
@@ -10,9 +8,13 @@ export interface BucketText {
   isNew: boolean;
 }
 
-/** One entity's records, in the groups that they are stored in. A record stays where it arrived. */
+/**
+ * One entity's records, in the groups that they are stored in. A record stays
+ * where it arrived. A crash can leave it in two groups; its next change mends that.
+ */
 export class Buckets<Item extends SyncedRecord> {
-  private readonly unsaved = new Set<number>();
+  /** By index, with its text if that is already known. */
+  private readonly unsaved = new Map<number, string | undefined>();
   private savedCount: number;
   private byId?: ReadonlyMap<string, Item>;
 
@@ -35,11 +37,19 @@ export class Buckets<Item extends SyncedRecord> {
     return this.byId;
   }
 
+  count(): number {
+    return this.groups.reduce((sum, group) => sum + group.length, 0);
+  }
+
+  /** Takes a bucket as the server packed it, so that storing it costs no packing. */
+  addPacked(text: string): void {
+    this.set(this.groups.length, unpackBucket(text), text);
+  }
+
   apply(changed: readonly Item[], removedIds: readonly string[]): void {
     if (changed.length === 0 && removedIds.length === 0) {
       return;
     }
-    this.byId = undefined;
     const unplaced = new Map(changed.map(item => [item.id, item]));
     const touched = new Set([...unplaced.keys(), ...removedIds]);
     const replace = (item: Item): Item | [] => {
@@ -58,15 +68,18 @@ export class Buckets<Item extends SyncedRecord> {
   /** What has changed since `markSaved`. A bucket that has grown too large is split. */
   serialize(): BucketText[] {
     const texts: BucketText[] = [];
-    // A set also visits what is added to it on the way.
-    for (const index of this.unsaved) {
-      const group = this.groups[index] ?? [];
-      let text = JSON.stringify(group);
-      while (text.length > MOST_LETTERS && group.length > 1) {
-        this.set(this.groups.length, group.splice(Math.ceil(group.length / 2)));
-        text = JSON.stringify(group);
+    // A map also visits what is added to it on the way.
+    for (const [index, known] of this.unsaved) {
+      if (known === undefined) {
+        packBuckets(this.groups[index] ?? []).forEach(({items, text}, part) =>
+          this.set(part === 0 ? index : this.groups.length, items, text),
+        );
       }
-      texts.push({index, text, isNew: index >= this.savedCount});
+      texts.push({
+        index,
+        text: this.unsaved.get(index) ?? '',
+        isNew: index >= this.savedCount,
+      });
     }
     return texts;
   }
@@ -77,17 +90,19 @@ export class Buckets<Item extends SyncedRecord> {
   }
 
   private append(item: Item): void {
-    const last = this.groups[this.groups.length - 1];
+    const lastIndex = this.groups.length - 1;
+    const last = this.groups[lastIndex];
     if (last && last.length < this.capacity) {
       last.push(item);
-      this.unsaved.add(this.groups.length - 1);
+      this.set(lastIndex, last);
     } else {
-      this.set(this.groups.length, [item]);
+      this.set(lastIndex + 1, [item]);
     }
   }
 
-  private set(index: number, group: Item[]): void {
+  private set(index: number, group: Item[], text?: string): void {
     this.groups[index] = group;
-    this.unsaved.add(index);
+    this.unsaved.set(index, text);
+    this.byId = undefined;
   }
 }

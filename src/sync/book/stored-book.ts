@@ -3,10 +3,10 @@ import {
   ENTITIES,
   type Entity,
   type RecordOf,
-  weightOf,
 } from '../../../models/entities';
 import type {SyncedRecord} from '../../../models/fields';
-import type {Delta} from '../../../models/sync';
+import {bucketCapacity, unpackBucket} from '../../../models/packed';
+import type {BookPart, Delta, EntityCounts} from '../../../models/sync';
 import type {Role} from '../../../models/user';
 import type {KeyValueStorage} from '../../device/core-device';
 import {keysUnder, readUnder} from '../storage/guarded-storage';
@@ -14,7 +14,6 @@ import {Buckets} from './buckets';
 
 const MARK_KEY = 'bookmark';
 const PREFIX = 'book/';
-const BUCKET_WEIGHT = 1500;
 
 export type Tables = {[E in Entity]: ReadonlyMap<string, RecordOf<E>>};
 
@@ -23,8 +22,8 @@ export interface Bookmark {
   cursor: string;
   epoch: string;
   role: Role;
-  /** A first download has run to its end. */
-  isComplete: boolean;
+  /** Until a download from scratch has ended: its size, and where each unfinished part goes on. */
+  download?: {counts: EntityCounts; left: Partial<Record<BookPart, string>>};
 }
 
 type Groups = Partial<Record<string, SyncedRecord[][]>>;
@@ -35,6 +34,9 @@ type Groups = Partial<Record<string, SyncedRecord[][]>>;
  */
 export class StoredBook {
   private readonly buckets: Record<Entity, Buckets<SyncedRecord>>;
+  /** The stored mark is a whole edition's, and stays until this one is whole too. */
+  private isUnderstudy = false;
+  private isOnlyEdition = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -43,11 +45,7 @@ export class StoredBook {
     groups: Groups = {},
   ) {
     this.buckets = byEntity(
-      entity =>
-        new Buckets(
-          Math.ceil(BUCKET_WEIGHT / weightOf(entity)),
-          groups[entity],
-        ),
+      entity => new Buckets(bucketCapacity(entity), groups[entity]),
     );
   }
 
@@ -67,7 +65,7 @@ export class StoredBook {
         `${PREFIX}${edition}/`,
       )) {
         const [entity = '', index] = key.split('/');
-        (groups[entity] ??= [])[Number(index)] = JSON.parse(text);
+        (groups[entity] ??= [])[Number(index)] = unpackBucket(text);
       }
       return new StoredBook(storage, edition, mark, groups);
     } catch (error) {
@@ -79,44 +77,74 @@ export class StoredBook {
   }
 
   newEdition(edition: string): StoredBook {
-    return new StoredBook(this.storage, edition);
+    const next = new StoredBook(this.storage, edition);
+    next.isUnderstudy = this.isWhole;
+    return next;
+  }
+
+  get isWhole(): boolean {
+    return this.mark !== undefined && !this.mark.download;
+  }
+
+  counts(): Record<Entity, number> {
+    return byEntity(entity => this.buckets[entity].count());
   }
 
   tables(): Tables {
     return byEntity(entity => this.buckets[entity].table()) as Tables;
   }
 
-  async add({changes, removed}: Delta): Promise<void> {
+  add({changes, removed}: Delta): Promise<void> {
+    ENTITIES.forEach(entity =>
+      this.buckets[entity].apply(changes[entity], removed[entity]),
+    );
+    return this.save();
+  }
+
+  /** Each line of a packed page is an entity, a space, and a bucket. */
+  addPacked(page: string): Promise<void> {
+    for (const line of page.split('\n').filter(Boolean)) {
+      const space = line.indexOf(' ');
+      this.buckets[line.slice(0, space) as Entity].addPacked(
+        line.slice(space + 1),
+      );
+    }
+    return this.save();
+  }
+
+  /** Written after the records, so that a crash repeats a page and never skips one. */
+  async setMark(mark: Bookmark): Promise<void> {
+    const isSame = JSON.stringify(mark) === JSON.stringify(this.mark);
+    if (!isSame && !(this.isUnderstudy && mark.download)) {
+      const {edition} = this;
+      await this.storage.setMany({
+        [MARK_KEY]: JSON.stringify({edition, ...mark}),
+      });
+    }
+    this.mark = mark;
+  }
+
+  async removeOtherEditions(): Promise<void> {
+    if (!this.isOnlyEdition) {
+      const keys = await keysUnder(this.storage, PREFIX);
+      await this.storage.removeMany(
+        keys.filter(key => !key.startsWith(`${PREFIX}${this.edition}/`)),
+      );
+      this.isOnlyEdition = true;
+    }
+  }
+
+  private async save(): Promise<void> {
     const added: Record<string, string> = {};
     const rewritten: Record<string, string> = {};
     for (const entity of ENTITIES) {
-      this.buckets[entity].apply(changes[entity], removed[entity]);
       for (const {index, text, isNew} of this.buckets[entity].serialize()) {
-        (isNew ? added : rewritten)[
-          `${PREFIX}${this.edition}/${entity}/${index}`
-        ] = text;
+        const key = `${PREFIX}${this.edition}/${entity}/${index}`;
+        (isNew ? added : rewritten)[key] = text;
       }
     }
     await this.storage.setMany(added);
     await this.storage.setMany(rewritten);
     ENTITIES.forEach(entity => this.buckets[entity].markSaved());
-  }
-
-  /** Written after the records, so that a crash repeats a page and never skips one. */
-  async setMark(mark: Bookmark): Promise<void> {
-    if (JSON.stringify(mark) !== JSON.stringify(this.mark)) {
-      const {edition} = this;
-      await this.storage.setMany({
-        [MARK_KEY]: JSON.stringify({edition, ...mark}),
-      });
-      this.mark = mark;
-    }
-  }
-
-  async removeOtherEditions(): Promise<void> {
-    const keys = await keysUnder(this.storage, PREFIX);
-    await this.storage.removeMany(
-      keys.filter(key => !key.startsWith(`${PREFIX}${this.edition}/`)),
-    );
   }
 }

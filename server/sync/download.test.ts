@@ -1,0 +1,89 @@
+import {makeLargeBook} from '../../dev/large-book';
+import {aProduct, put, remove} from '../../dev/testing/builders';
+import {BOTH_STORES} from '../../dev/testing/postgres-server';
+import {addSmallCompany} from '../../dev/testing/small-company';
+import {Tablet} from '../../dev/testing/tablet';
+
+const FUTURE = '2999-01-01T00:00:00.000Z';
+const asText = records =>
+  [...records]
+    .map(record =>
+      JSON.stringify(
+        Object.entries(record)
+          .filter(([field, value]) => value !== undefined && field !== 'lines')
+          .sort(),
+      ),
+    )
+    .sort();
+
+describe.each(BOTH_STORES)('a download from scratch on %s', (_, start) => {
+  let server, manager, rep, otherRep, line, customer, book;
+  beforeAll(async () => {
+    server = await start();
+    manager = server.manager;
+    ({rep, otherRep, line, customer} = await addSmallCompany(manager));
+    book = makeLargeBook({repId: rep.user.id, scale: 0.1});
+    await manager.store(
+      ['productLines', 'products', 'priceTiers'].flatMap(entity =>
+        book[entity].map(record => put(entity, record)),
+      ),
+    );
+  });
+  afterAll(() => server.close());
+
+  async function expectSameAsPull(client, tablet) {
+    expect(await tablet.sync()).toBe(true);
+    for (const [entity, records] of Object.entries(
+      (await client.pull()).changes,
+    )) {
+      expect(asText(tablet.state.book.tables[entity].values()).join()).toBe(
+        asText(records).join(),
+      );
+    }
+  }
+
+  test('gives each user what a pull does', async () => {
+    for (const client of [manager, rep, otherRep]) {
+      await expectSameAsPull(client, await Tablet.of(client));
+    }
+  });
+
+  test('never serves a ready page that has gone stale', async () => {
+    await (await Tablet.of(rep)).sync();
+    await manager.store([
+      put('products', {
+        ...book.products[0],
+        name: 'Renamed',
+        updatedAt: FUTURE,
+      }),
+      put('customers', {...customer, assignedRepId: otherRep.user.id}),
+    ]);
+    expect((await rep.call('GET', '/sync/book/own')).body).not.toContain(
+      customer.name,
+    );
+    expect((await rep.call('GET', '/sync/book/common')).body).not.toContain(
+      book.products[0].sku,
+    );
+    await expectSameAsPull(rep, await Tablet.of(rep));
+  });
+
+  test('goes on where it was cut off, and catches up with what changed meanwhile', async () => {
+    const tablet = await Tablet.of(rep);
+    const isLaterPage = url => /common.*since=2/.test(url);
+    tablet.device.intercept = (send, url) =>
+      isLaterPage(url) ? Promise.reject(new Error('Cut')) : send();
+    expect(await tablet.sync()).toBe(false);
+    await manager.store([
+      remove('priceTiers', book.priceTiers[0]),
+      put('products', aProduct(line)),
+    ]);
+    await tablet.restart();
+
+    const asked = [];
+    tablet.device.intercept = (send, url) => asked.push(url) && send();
+    await expectSameAsPull(rep, tablet);
+    expect(asked.filter(url => url.includes('common')).every(isLaterPage)).toBe(
+      true,
+    );
+  });
+});
