@@ -1,0 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {AdminRoutes} from '../../models/admin-navigation';
+
+export const ADMIN_PATHS = {
+  path: 'admin',
+  screens: {Console: ':section?'},
+};
+
+export const useAdminNavigation = (): NativeStackNavigationProp<AdminRoutes> =>
+  useNavigation<NativeStackNavigationProp<AdminRoutes>>();

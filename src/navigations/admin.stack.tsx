@@ -1,0 +1,19 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import type {AdminRoutes} from '../../models/admin-navigation';
+import {selectIsManager} from '../features/session/session.selectors';
+import {useAppSelector} from '../hooks/useStore';
+import {ConsoleScreen} from '../screens/admin/console.screen';
+import {ManagersOnlyScreen} from '../screens/admin/managers-only.screen';
+import {STACK_DEFAULTS} from './screen-layout';
+
+const Stack = createNativeStackNavigator<AdminRoutes>();
+
+export const AdminArea = (): ReactElement =>
+  useAppSelector(selectIsManager) ? (
+    <Stack.Navigator {...STACK_DEFAULTS}>
+      <Stack.Screen name="Console" component={ConsoleScreen} />
+    </Stack.Navigator>
+  ) : (
+    <ManagersOnlyScreen />
+  );

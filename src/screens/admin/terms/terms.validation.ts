@@ -1,0 +1,6 @@
+import {paymentTermSchema} from '../../../../models/payment-term';
+
+export const termsFormSchema = paymentTermSchema.omit({
+  id: true,
+  updatedAt: true,
+});
