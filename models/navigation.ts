@@ -1,4 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {AdminRoutes} from './admin-navigation';
 
 /** Screens that open within their own tab, and over the tabs from anywhere else. */
 type RecordRoutes = {
@@ -30,6 +31,7 @@ export type RootRoutes = RecordRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** The editor for a draft, and a read-only view of anything later. */
   Order: {orderId: string};
+  Admin: NavigatorScreenParams<AdminRoutes> | undefined;
   Settings: undefined;
   SyncQueue: undefined;
 };

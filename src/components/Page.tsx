@@ -41,7 +41,7 @@ export function Panes({start, end, fixed, width}: PanesProps): ReactElement {
         <View
           style={[
             fixed === 'end' ? {width} : styles.rest,
-            styles.end,
+            start ? styles.end : undefined,
             {borderColor},
           ]}>
           {end}

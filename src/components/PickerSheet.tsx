@@ -24,6 +24,8 @@ interface PickerSheetProps<Item> extends PickerSource<Item> {
   onClose: () => void;
   /** Shown when there is nothing to search. */
   empty?: ReactElement;
+  /** Stands under the search field. */
+  filters?: ReactNode;
   footer?: (found: readonly Item[], query: string) => ReactNode;
   /** A sheet that opens over this one. */
   children?: ReactNode;
@@ -85,6 +87,7 @@ export function PickerSheet<Item extends {id: string}>(
           onChange={setQuery}
         />
       </View>
+      {props.filters}
       <List
         items={found}
         rowHeight={62}

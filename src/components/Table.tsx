@@ -1,6 +1,12 @@
 import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet, View, type ViewStyle} from 'react-native';
+import {
+  FlatList,
+  type ListRenderItemInfo,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {useTheme} from '../context/theme.context';
 import {SIZES} from '../utils/theme';
 import {Card, Divider} from './Card';
@@ -10,8 +16,8 @@ import {Touchable} from './Touchable';
 
 export interface Column<Item> {
   title: string;
-  /** Text is set in the table's own style. */
-  cell: (item: Item) => ReactNode;
+  /** Text is set in the table's own style. `below` is the next row's item. */
+  cell: (item: Item, below: Item | undefined) => ReactNode;
   /** Makes the column sortable. */
   compare?: (a: Item, b: Item) => number;
   /** Its share of the width, 1 unless said, or a fixed `width`. */
@@ -72,13 +78,15 @@ interface TableProps<Item> {
   columns: readonly Column<Item>[];
   items: readonly Item[];
   onPressRow?: (item: Item) => void;
+  /** A control before each row, such as a checkbox, and with no item before the headings. */
+  renderControl?: (item?: Item) => ReactNode;
 }
 
 /** A sortable table that scrolls under its headings. It needs a parent of bounded height. */
 export function Table<Item extends {id: string}>(
   props: TableProps<Item>,
 ): ReactElement {
-  const {columns, items, onPressRow} = props;
+  const {columns, items, onPressRow, renderControl} = props;
   const {colors} = useTheme();
   const [sort, setSort] = useState<Sort>();
   const compare = columns.find(column => column.title === sort?.title)?.compare;
@@ -90,9 +98,9 @@ export function Table<Item extends {id: string}>(
     [items, compare, sort],
   );
 
-  function renderRow({item}: {item: Item}): ReactElement {
+  function renderRow({item, index}: ListRenderItemInfo<Item>): ReactElement {
     const cells = columns.map(column => {
-      const content = column.cell(item);
+      const content = column.cell(item, sorted[index + 1]);
       return (
         <View key={column.title} style={cellStyle(column)}>
           {typeof content === 'string' ? (
@@ -109,27 +117,34 @@ export function Table<Item extends {id: string}>(
         </View>
       );
     });
-    return onPressRow ? (
-      <Touchable onPress={() => onPressRow(item)} style={styles.row}>
-        {cells}
-      </Touchable>
-    ) : (
-      <View style={styles.row}>{cells}</View>
+    return (
+      <View className="flex-row items-center">
+        {renderControl?.(item)}
+        {onPressRow ? (
+          <Touchable onPress={() => onPressRow(item)} style={styles.row}>
+            {cells}
+          </Touchable>
+        ) : (
+          <View style={styles.row}>{cells}</View>
+        )}
+      </View>
     );
   }
 
   return (
     <Card className="shrink overflow-hidden">
-      <View
-        style={[styles.row, styles.headings, {backgroundColor: colors.raised}]}>
-        {columns.map(column => (
-          <Heading
-            key={column.title}
-            column={column}
-            sort={sort}
-            onSort={setSort}
-          />
-        ))}
+      <View className="flex-row" style={{backgroundColor: colors.raised}}>
+        {renderControl?.()}
+        <View style={[styles.row, styles.headings]}>
+          {columns.map(column => (
+            <Heading
+              key={column.title}
+              column={column}
+              sort={sort}
+              onSort={setSort}
+            />
+          ))}
+        </View>
       </View>
       <FlatList
         tabIndex={0}
@@ -146,7 +161,7 @@ export function Table<Item extends {id: string}>(
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', minHeight: 52, paddingHorizontal: 8},
+  row: {flex: 1, flexDirection: 'row', minHeight: 52, paddingHorizontal: 8},
   headings: {minHeight: SIZES.target},
   cell: {flexDirection: 'row', alignItems: 'center', gap: 4, padding: 6},
 });

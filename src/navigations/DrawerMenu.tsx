@@ -14,7 +14,10 @@ import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {useTheme} from '../context/theme.context';
 import {selectCompany} from '../features/records/records.selectors';
-import {selectUser} from '../features/session/session.selectors';
+import {
+  selectIsManager,
+  selectUser,
+} from '../features/session/session.selectors';
 import {useAppSelector} from '../hooks/useStore';
 import {RADII} from '../utils/theme';
 import {TAB_LIST} from './tab-list';
@@ -57,6 +60,7 @@ export function DrawerMenu({
   const {t} = useTranslation();
   const {bottom, left} = useSafeAreaInsets();
   const isClosed = useDrawerStatus() === 'closed';
+  const isManager = useAppSelector(selectIsManager);
 
   const link = (
     label: string,
@@ -89,6 +93,7 @@ export function DrawerMenu({
         <View className="p-2">
           <Divider />
         </View>
+        {isManager && link(t('admin.title'), 'shield-crown-outline', 'Admin')}
         {link(t('sync.title'), 'sync', 'SyncQueue')}
         {link(t('settings.title'), 'cog-outline', 'Settings')}
       </View>

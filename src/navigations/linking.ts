@@ -1,5 +1,6 @@
 import type {LinkingOptions, PathConfigMap} from '@react-navigation/native';
 import type {DrawerRoutes} from '../../models/navigation';
+import {ADMIN_PATHS} from './admin.routes';
 
 const TAB_PATHS = {
   ProductsTab: {
@@ -20,6 +21,7 @@ const ROOT_PATHS = {
   Order: 'order/:orderId',
   Product: 'product/:productId',
   Customer: 'customer/:customerId',
+  Admin: ADMIN_PATHS,
   Settings: 'settings',
   SyncQueue: 'sync',
 };

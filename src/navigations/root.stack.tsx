@@ -6,6 +6,7 @@ import {OrderScreen} from '../screens/orders/order.screen';
 import {ProductDetailScreen} from '../screens/products/product-detail.screen';
 import {PreferencesScreen} from '../screens/settings/settings.screen';
 import {SyncQueueScreen} from '../screens/sync/sync-queue.screen';
+import {AdminArea} from './admin.stack';
 import {STACK_DEFAULTS} from './screen-layout';
 import {Tabs} from './tabs';
 
@@ -17,6 +18,7 @@ export const MainStack = (): ReactElement => (
     <Stack.Screen name="Order" component={OrderScreen} />
     <Stack.Screen name="Product" component={ProductDetailScreen} />
     <Stack.Screen name="Customer" component={CustomerDetailScreen} />
+    <Stack.Screen name="Admin" component={AdminArea} />
     <Stack.Screen name="Settings" component={PreferencesScreen} />
     <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
   </Stack.Navigator>

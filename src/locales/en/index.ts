@@ -1,4 +1,5 @@
 import {settings, signIn} from './account';
+import {admin} from './admin';
 import {common, shell} from './common';
 import {address, contacts, customers} from './customers';
 import {editor, orders, problems} from './orders';
@@ -8,6 +9,7 @@ import {validation} from './validation';
 
 export const en = {
   address,
+  admin,
   common,
   contacts,
   customers,
