@@ -22,4 +22,5 @@ export type AdminRoutes = {
   DeskOrder: {orderId: string};
   Import: {kind: SheetKind};
   Export: {kind: SheetKind};
+  CatalogEditor: {catalogId: string};
 };
