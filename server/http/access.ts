@@ -1,9 +1,10 @@
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {User} from '../../models/user';
 import {isManager} from '../../rules/access';
-import {userOfSession} from '../accounts/sessions.service';
+import {hashToken, userOfSession} from '../accounts/sessions.service';
 import {forbidden, Refusal} from '../refusal';
 import type {CoreServices} from '../services';
+import {tokenHashInCookie} from './media-cookie';
 
 export type Access = 'public' | 'user' | 'manager';
 
@@ -11,6 +12,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. One that does not say is for managers only. */
     access?: Access;
+    /** Whether the media cookie will do in place of the header. */
+    takesMediaCookie?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
@@ -24,6 +27,16 @@ export const bearerToken = (request: FastifyRequest): string =>
 export const noSession = (): Refusal =>
   new Refusal(401, 'noSession', 'Sign in to continue.');
 
+function tokenHashOf(request: FastifyRequest): string | undefined {
+  const token = bearerToken(request);
+  if (token) {
+    return hashToken(token);
+  }
+  return request.routeOptions.config.takesMediaCookie
+    ? tokenHashInCookie(request)
+    : undefined;
+}
+
 export function guardRoutes(
   server: FastifyInstance,
   services: CoreServices,
@@ -35,7 +48,8 @@ export function guardRoutes(
     if (access === 'public' || request.is404) {
       return;
     }
-    const user = await userOfSession(services, bearerToken(request));
+    const tokenHash = tokenHashOf(request);
+    const user = tokenHash && (await userOfSession(services, tokenHash));
     if (!user) {
       throw noSession();
     }
