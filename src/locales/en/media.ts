@@ -1,0 +1,3 @@
+export const media = {
+  tooLarge: 'This file is too large. The limit is {{limit, number}} MB.',
+};
