@@ -12,7 +12,7 @@ const node = {
   },
   // Jest cannot load packages that ship only as ES modules without this.
   transformIgnorePatterns: [
-    '/node_modules/(?!(uuid|content-disposition|cookie)/)',
+    '/node_modules/(?!(uuid|content-disposition|cookie|@fastify/cookie|file-type|strtok3|token-types|@tokenizer|@borewit|uint8array-extras)/)',
   ],
 };
 

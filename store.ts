@@ -11,6 +11,7 @@ import {
 import {Mutex} from 'async-mutex';
 import {type Persistor, persistStore} from 'redux-persist';
 import type {CoreDevice, KeyValueStorage} from './src/device/core-device';
+import {mediaSlice, type MediaState} from './src/features/media/media.slice';
 import {
   type CurrentOrderState,
   currentOrderSlice,
@@ -41,6 +42,7 @@ import {syncSlice, type SyncState} from './src/features/sync/sync.slice';
 import {serverApi} from './src/services';
 import {Http} from './src/services/http.service';
 import {StoredBook} from './src/sync/book/stored-book';
+import {MediaLibrary} from './src/sync/media/media-library';
 import {Outbox} from './src/sync/outbox/outbox';
 import {checkFormat} from './src/sync/storage/format';
 import {asStorageError, guardStorage} from './src/sync/storage/guarded-storage';
@@ -52,6 +54,7 @@ export interface RootState {
   sync: SyncState;
   currentOrder: CurrentOrderState;
   book: BookState;
+  media: MediaState;
   outbox: OutboxState;
   serverApi: ReturnType<typeof serverApi.reducer>;
 }
@@ -62,6 +65,7 @@ export interface Runtime {
   http: Http;
   outbox: Outbox;
   book: StoredBook;
+  media: MediaLibrary;
   syncTurn: Mutex;
 }
 
@@ -102,6 +106,7 @@ const rootReducer = (
     sync: forUser.persist('sync', syncSlice.reducer, ['lastSyncAt']),
     currentOrder: forUser.persist('currentOrder', currentOrderSlice.reducer),
     book: bookReducer,
+    media: mediaSlice.reducer,
     outbox: outboxReducer,
     serverApi: serverApi.reducer,
   });
@@ -124,12 +129,15 @@ const createStore = (reducer: Reducer<RootState>, runtime: Runtime): AppStore =>
 /** Reads everything first. If a read fails this rejects, and nothing has been written. */
 export async function openStore(device: CoreDevice): Promise<OpenStore> {
   let isClosed = false;
-  const openStorage = (name: string): KeyValueStorage =>
-    guardStorage(device.openStorage(name), () => isClosed);
-  const forDevice = await SmallState.open(openStorage('linefolio'));
+  const guard = (storage: KeyValueStorage): KeyValueStorage =>
+    guardStorage(storage, () => isClosed);
+  const forDevice = await SmallState.open(
+    guard(device.openStorage('linefolio')),
+  );
   const session = await forDevice.peek<SessionState>('session');
   const account = accountName(session);
-  const storage = openStorage(account);
+  const media = new MediaLibrary(device, account);
+  const storage = guard(media.yieldingTo(device.openStorage(account)));
   const stampFormat = await checkFormat(storage);
   const [
     forUser,
@@ -145,7 +153,7 @@ export async function openStore(device: CoreDevice): Promise<OpenStore> {
   await stampFormat();
 
   const http = new Http(device.fetch, session?.serverUrl ?? '', token);
-  const runtime = {device, http, outbox, book, syncTurn: new Mutex()};
+  const runtime = {device, http, outbox, book, media, syncTurn: new Mutex()};
   const store = createStore(rootReducer(forDevice, forUser), runtime);
   const persistor = await new Promise<Persistor>(resolve => {
     const started: Persistor = persistStore(store, null, () =>

@@ -10,6 +10,10 @@ export const LIMITS = {
   description: 20_000,
   shipAddresses: 500,
   productImages: 30,
+  imageMegabytes: 50,
+  imageMegapixels: 120,
+  /** For a video or a PDF. */
+  uploadMegabytes: 500,
   promotionTargets: 20_000,
   catalogPages: 500,
   hotspotsPerPage: 200,

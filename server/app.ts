@@ -1,6 +1,7 @@
 import {buildCoreServer} from './core-app';
 import type {HttpServer} from './http/http-server';
 import type {LogOptions} from './http/logging';
+import {mediaRoutes} from './media/media.routes';
 import {recoveryRoutes} from './recovery/recovery.routes';
 import type {Services} from './services';
 
@@ -10,6 +11,7 @@ export async function buildServer(
 ): Promise<HttpServer> {
   const trustProxy = services.settings.TRUST_PROXY;
   const server = await buildCoreServer(services, {log, trustProxy});
+  await mediaRoutes(server, services);
   recoveryRoutes(server, services);
   return server;
 }

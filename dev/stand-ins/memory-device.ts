@@ -5,6 +5,7 @@ import type {
   Network,
   SecureStore,
 } from '../../src/device/core-device';
+import {MemoryFolder} from './memory-folder';
 
 export type DiskOperation = 'read' | 'write' | 'remove';
 
@@ -12,6 +13,7 @@ export type DiskOperation = 'read' | 'write' | 'remove';
 export class MemoryDevice implements CoreDevice {
   /** By storage name, then key. */
   readonly disks = new Map<string, Map<string, string>>();
+  readonly mediaFolders = new Map<string, MemoryFolder>();
   readonly secrets = new Map<string, string>();
   /** Called before each key is touched. Throw to make the operation fail there. */
   beforeDisk: (operation: DiskOperation, key: string) => void | Promise<void> =
@@ -84,6 +86,15 @@ export class MemoryDevice implements CoreDevice {
       removeMany: keys => each('remove', keys, key => disk.delete(key)),
     };
   };
+
+  openMediaFolder = (account: string): MemoryFolder => {
+    const folder =
+      this.mediaFolders.get(account) ?? new MemoryFolder(this.fetch);
+    this.mediaFolders.set(account, folder);
+    return folder;
+  };
+
+  findFreeBytes = async (): Promise<number> => Infinity;
 
   setNetwork(change: Partial<Network>): void {
     this.network = {...this.network, ...change};

@@ -1,3 +1,4 @@
+import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
 import {id} from '../../models/fields';
 import {
@@ -5,14 +6,21 @@ import {
   newUserSchema,
   passwordChangeSchema,
   passwordResetSchema,
+  type SignInReply,
   signInReplySchema,
   userSchema,
 } from '../../models/user';
 import {bearerToken} from '../http/access';
 import type {HttpServer} from '../http/http-server';
+import {clearMediaCookie, setMediaCookie} from '../http/media-cookie';
 import type {CoreServices} from '../services';
 import {signIn, signOut} from './sessions.service';
 import {changeOwnPassword, createUser, setPassword} from './users.service';
+
+function withCookie(reply: FastifyReply, session: SignInReply): SignInReply {
+  setMediaCookie(reply, session.token);
+  return session;
+}
 
 export function accountRoutes(
   server: HttpServer,
@@ -28,7 +36,8 @@ export function accountRoutes(
         response: {200: signInReplySchema},
       },
     },
-    request => signIn(services, {...request.body, from: request.ip}),
+    async ({body, ip}, reply) =>
+      withCookie(reply, await signIn(services, {...body, from: ip})),
   );
 
   server.post(
@@ -36,6 +45,7 @@ export function accountRoutes(
     {config: {access: 'user'}, schema: {summary: 'Ends this session'}},
     async (request, reply) => {
       await signOut(services, bearerToken(request));
+      clearMediaCookie(reply);
       return reply.status(204).send();
     },
   );
@@ -51,7 +61,11 @@ export function accountRoutes(
         response: {200: signInReplySchema},
       },
     },
-    request => changeOwnPassword(services, request.user, request.body),
+    async (request, reply) =>
+      withCookie(
+        reply,
+        await changeOwnPassword(services, request.user, request.body),
+      ),
   );
 
   server.post(

@@ -42,12 +42,9 @@ export const signOut = (
 /** The user behind a token that is still good. Using a token keeps it good. */
 export async function userOfSession(
   {records, clock}: CoreServices,
-  token: string,
+  tokenHash: string,
 ): Promise<User | undefined> {
-  const tokenHash = hashToken(token);
-  const session = token
-    ? await records.accounts.sessionOf(tokenHash)
-    : undefined;
+  const session = await records.accounts.sessionOf(tokenHash);
   if (!session?.user.active) {
     return undefined;
   }

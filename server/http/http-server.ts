@@ -1,5 +1,6 @@
 import {constants as zlib} from 'node:zlib';
 import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import fastify, {
   type FastifyBaseLogger,
@@ -82,6 +83,7 @@ export async function createHttpServer(
     throw notFound('There is nothing at this address.');
   });
   await server.register(helmet, SECURITY_HEADERS);
+  await server.register(cookie);
   await server.register(compress, {
     encodings: ['gzip'],
     zlibOptions: {level: zlib.Z_BEST_SPEED},

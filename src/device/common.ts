@@ -4,7 +4,10 @@ import {v4 as uuid} from 'uuid';
 import type {CoreDevice} from './core-device';
 
 /** The parts that are the same on a tablet and in a browser. */
-export const commonParts: Omit<CoreDevice, 'secureStore' | 'connectivity'> = {
+export const commonParts: Omit<
+  CoreDevice,
+  'secureStore' | 'connectivity' | 'openMediaFolder' | 'findFreeBytes'
+> = {
   openStorage: createAsyncStorage,
   fetch: (address, init) => fetch(address, init),
   now: () => Date.now(),

@@ -1,3 +1,5 @@
+import type {MediaFolder} from './media';
+
 export type Unsubscribe = () => void;
 
 /** The keychain, or the nearest thing that the device has. */
@@ -30,6 +32,8 @@ export interface Connectivity {
 export interface CoreDevice {
   secureStore: SecureStore;
   openStorage(name: string): KeyValueStorage;
+  openMediaFolder(account: string): MediaFolder;
+  findFreeBytes(): Promise<number>;
   connectivity: Connectivity;
   onForeground(listener: () => void): Unsubscribe;
   fetch: typeof fetch;

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {CoreDevice} from './core-device';
 import type {FilePicker, ShareSheet} from './exchange';
+import type {VideoViewProps} from './media';
 
 export interface Notifications {
   /** Asks at most once. */
@@ -25,6 +26,7 @@ export interface Device extends CoreDevice {
   filePicker: FilePicker;
   shareSheet: ShareSheet;
   DateInput: ComponentType<DateInputProps>;
+  VideoView: ComponentType<VideoViewProps>;
   findOfflineGaps(): Promise<OfflineGap[]>;
   /** The schemes that a typed server address may have. */
   serverSchemes: readonly ('https' | 'http')[];

@@ -5,6 +5,7 @@ import {networkChanged, syncRequested} from '../features/sync/sync.slice';
 import {startSchedule} from '../sync/schedule';
 import {synchronize} from '../sync/synchronize';
 import {listen} from './listeners';
+import {keepMediaOnDevice} from './media.middleware';
 
 const AFTER_EDIT_MS = 1500;
 
@@ -15,6 +16,7 @@ export const keepInSync =
     const {syncWithin, stop} = startSchedule(() => dispatch(synchronize()));
     const stops: Unsubscribe[] = [
       stop,
+      dispatch(keepMediaOnDevice()),
       dispatch(
         listen({actionCreator: syncRequested, effect: () => syncWithin(0)}),
       ),

@@ -3,20 +3,25 @@ import type {Device} from '../device';
 import {connectivity} from './connectivity';
 import {DateInput} from './DateInput';
 import {filePicker} from './file-picker';
+import {findFreeBytes, openMediaFolder} from './media-folder';
 import {notifications} from './notifications';
 import {findOfflineGaps} from './offline-readiness';
 import {secureStore} from './secure-store';
 import {shareSheet} from './share-sheet';
+import {VideoView} from './VideoView';
 
 export const browserDevice: Device = {
   ...commonParts,
   serverUrl: location.origin,
   serverSchemes: [],
   secureStore,
+  openMediaFolder,
+  findFreeBytes,
   connectivity,
   notifications,
   filePicker,
   shareSheet,
   DateInput,
+  VideoView,
   findOfflineGaps,
 };

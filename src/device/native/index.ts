@@ -4,19 +4,24 @@ import type {Device} from '../device';
 import {connectivity} from './connectivity';
 import {DateInput} from './DateInput';
 import {filePicker} from './file-picker';
+import {findFreeBytes, openMediaFolder} from './media-folder';
 import {notifications} from './notifications';
 import {secureStore} from './secure-store';
 import {shareSheet} from './share-sheet';
+import {VideoView} from './VideoView';
 
 export const nativeDevice: Device = {
   ...commonParts,
   serverSchemes: ['https'],
   secureStore,
+  openMediaFolder,
+  findFreeBytes,
   connectivity,
   notifications,
   filePicker,
   shareSheet,
   DateInput,
+  VideoView,
   // An installed app has its code and its storage for good.
   findOfflineGaps: async () => [],
 };

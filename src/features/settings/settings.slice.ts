@@ -4,9 +4,14 @@ export type Appearance = 'dark' | 'light' | 'device';
 
 export interface SettingsState {
   appearance: Appearance;
+  /** For media. */
+  isWifiOnly: boolean;
 }
 
-export const DEFAULT_SETTINGS: SettingsState = {appearance: 'dark'};
+export const DEFAULT_SETTINGS: SettingsState = {
+  appearance: 'dark',
+  isWifiOnly: true,
+};
 
 export const settingsSlice = createSlice({
   name: 'settings',

@@ -2,6 +2,7 @@ import {settings, signIn} from './account';
 import {admin} from './admin';
 import {common, shell} from './common';
 import {address, contacts, customers} from './customers';
+import {media} from './media';
 import {editor, orders, problems} from './orders';
 import {products, quantity} from './products';
 import {entities, sync} from './sync';
@@ -15,6 +16,7 @@ export const en = {
   customers,
   editor,
   entities,
+  media,
   orders,
   problems,
   products,
