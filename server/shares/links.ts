@@ -1,0 +1,118 @@
+import type {Catalog} from '../../models/catalog';
+import {type Company, COMPANY_ID, UNNAMED_COMPANY} from '../../models/company';
+import type {Customer} from '../../models/customer';
+import type {Entity, RecordOf} from '../../models/entities';
+import type {Promotion} from '../../models/promotion';
+import type {Share} from '../../models/share';
+import type {User} from '../../models/user';
+import {dayIn} from '../../rules/calendar';
+import {distinct} from '../../rules/collections';
+import {isLinkOpen} from '../../rules/shares';
+import type {RecordReader} from '../records/record-store';
+import {notFound, Refusal} from '../refusal';
+import type {Settings} from '../settings';
+
+const TOKEN = /^[\w-]{1,100}$/;
+
+export const linkOf = (settings: Settings, share: Share): string =>
+  `${settings.PUBLIC_URL ?? share.origin}/b/${share.token}`;
+
+export const readOne = async <E extends Entity>(
+  reader: RecordReader,
+  entity: E,
+  id: string | undefined,
+): Promise<RecordOf<E> | undefined> =>
+  (await reader.get(entity, distinct([id])))[0];
+
+export const readCompany = async (reader: RecordReader): Promise<Company> =>
+  (await readOne(reader, 'company', COMPANY_ID)) ?? UNNAMED_COMPANY;
+
+export interface OpenLink {
+  share: Share;
+  customer: Customer;
+}
+
+/** An inactive customer takes no new orders, so their links close too. */
+export async function checkOpen(
+  reader: RecordReader,
+  share: Share | undefined,
+  at: Date,
+): Promise<OpenLink> {
+  if (!share) {
+    throw notFound('This catalog link does not exist');
+  }
+  const customer = await readOne(reader, 'customers', share.customerId);
+  if (!customer?.active || !isLinkOpen(share, at.toISOString())) {
+    throw new Refusal(410, 'linkExpired', 'This catalog link has expired');
+  }
+  return {share, customer};
+}
+
+/** The gate of every route that a buyer can call. */
+export async function openLink(
+  reader: RecordReader,
+  token: string,
+  at: Date,
+): Promise<OpenLink> {
+  const tokens = TOKEN.test(token) ? [token] : [];
+  const [share] = await reader.find('shares', 'token', tokens);
+  return checkOpen(reader, share, at);
+}
+
+/** What stands behind an open link today. */
+export interface Shared extends OpenLink {
+  company: Company;
+  today: string;
+  /** Whose message it is. */
+  sender: User;
+  /** Who gets the buyer's requests. */
+  rep: User;
+  /** Left out once it is made inactive. */
+  catalog?: Catalog;
+  promotion?: Promotion;
+}
+
+/** The customer's rep; for a customer with none, the sender; failing both, a manager. */
+async function repOf(
+  reader: RecordReader,
+  {assignedRepId}: Customer,
+  sender: User | undefined,
+): Promise<User> {
+  const rep =
+    (await readOne(reader, 'users', assignedRepId)) ??
+    sender ??
+    (await reader.find('users', 'role', ['manager'])).find(it => it.active);
+  if (!rep) {
+    throw new Error('The company has no manager');
+  }
+  return rep;
+}
+
+export async function readShared(
+  reader: RecordReader,
+  {share, customer}: OpenLink,
+  at: Date,
+): Promise<Shared> {
+  const company = await readCompany(reader);
+  const sender = await readOne(reader, 'users', share.sentById);
+  const rep = await repOf(reader, customer, sender);
+  const catalog = await readOne(reader, 'catalogs', share.catalogId);
+  return {
+    share,
+    customer,
+    company,
+    today: dayIn(company.timeZone, at),
+    sender: sender ?? rep,
+    rep,
+    catalog: catalog?.active ? catalog : undefined,
+    promotion: await readOne(reader, 'promotions', share.promotionId),
+  };
+}
+
+export const sharedProductIds = ({catalog, promotion}: Shared): string[] =>
+  distinct([
+    ...(catalog?.pages ?? []).flatMap(page =>
+      page.hotspots.map(hotspot => hotspot.productId),
+    ),
+    ...(promotion?.productIds ?? []),
+  ]);
