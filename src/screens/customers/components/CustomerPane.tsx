@@ -12,12 +12,14 @@ import {Text} from '../../../components/Text';
 import {startDraft} from '../../../features/orders/orders.thunks';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {SIZES} from '../../../utils/theme';
+import {SendSheet} from '../../sharing/components/SendSheet';
+import {SentLinks} from '../../sharing/components/SentLinks';
 import {describeCustomer} from '../describe-customer';
 import {CustomerDetails} from './CustomerDetails';
 import {CustomerHistory} from './CustomerHistory';
 import {CustomerSheet} from './CustomerSheet';
 
-const TABS = ['details', 'order', 'quote'] as const;
+const TABS = ['details', 'order', 'quote', 'sent'] as const;
 
 export function CustomerPane({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
@@ -25,6 +27,10 @@ export function CustomerPane({customer}: {customer: Customer}): ReactElement {
   const navigation = useNavigation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('details');
   const [isEditing, setEditing] = useState(false);
+  const [isSending, setSending] = useState(false);
+  const sendAction = customer.active
+    ? {label: t('sharing.title'), onPress: () => setSending(true)}
+    : undefined;
   const start = (type: OrderType): Promise<void> =>
     attempt(startDraft(type, customer), orderId =>
       navigation.navigate('Order', {orderId}),
@@ -47,6 +53,9 @@ export function CustomerPane({customer}: {customer: Customer}): ReactElement {
               {describeCustomer(customer).detail}
             </Text>
           </View>
+          {sendAction && (
+            <IconButton {...sendAction} icon="send-outline" kind="tinted" />
+          )}
           <IconButton
             label={t('customers.edit')}
             icon="pencil-outline"
@@ -81,16 +90,23 @@ export function CustomerPane({customer}: {customer: Customer}): ReactElement {
           label={customer.name}
           choices={TABS.map(value => ({
             value,
-            label: t(`customers.tabs.${value}`),
+            label: t(
+              value === 'sent' ? 'sharing.tab' : `customers.tabs.${value}`,
+            ),
           }))}
           value={tab}
           onChange={setTab}
         />
       </View>
-      {tab === 'details' ? (
-        <CustomerDetails customer={customer} />
-      ) : (
+      {tab === 'details' && <CustomerDetails customer={customer} />}
+      {(tab === 'order' || tab === 'quote') && (
         <CustomerHistory customerId={customer.id} type={tab} />
+      )}
+      {tab === 'sent' && (
+        <SentLinks customerId={customer.id} sendAction={sendAction} />
+      )}
+      {isSending && (
+        <SendSheet customerId={customer.id} onClose={() => setSending(false)} />
       )}
       {isEditing && (
         <CustomerSheet customer={customer} onClose={() => setEditing(false)} />
