@@ -12,6 +12,7 @@ import {OverlaysProvider} from './src/context/overlays.context';
 import {Themed} from './src/context/theme.context';
 import type {Device} from './src/device/device';
 import {useOpenStore} from './src/hooks/useOpenStore';
+import {useSharingAnnouncements} from './src/hooks/useSharingAnnouncements';
 import {useAppDispatch, useAppSelector} from './src/hooks/useStore';
 import {useSyncAnnouncements} from './src/hooks/useSyncAnnouncements';
 import './src/locales';
@@ -29,6 +30,7 @@ function SignedIn(): ReactElement {
   const hasBook = useAppSelector(state => state.book.isComplete);
   useEffect(() => dispatch(keepInSync()), [dispatch]);
   useSyncAnnouncements();
+  useSharingAnnouncements();
   return hasBook ? <AppNavigator /> : <FirstSyncScreen />;
 }
 

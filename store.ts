@@ -38,6 +38,10 @@ import {
   settingsSlice,
   type SettingsState,
 } from './src/features/settings/settings.slice';
+import {
+  sharingSlice,
+  type SharingState,
+} from './src/features/sharing/sharing.slice';
 import {syncSlice, type SyncState} from './src/features/sync/sync.slice';
 import {serverApi} from './src/services';
 import {Http} from './src/services/http.service';
@@ -53,6 +57,7 @@ export interface RootState {
   settings: SettingsState;
   sync: SyncState;
   currentOrder: CurrentOrderState;
+  sharing: SharingState;
   book: BookState;
   media: MediaState;
   outbox: OutboxState;
@@ -105,6 +110,7 @@ const rootReducer = (
     settings: forDevice.persist('settings', settingsSlice.reducer),
     sync: forUser.persist('sync', syncSlice.reducer, ['lastSyncAt']),
     currentOrder: forUser.persist('currentOrder', currentOrderSlice.reducer),
+    sharing: forUser.persist('sharing', sharingSlice.reducer),
     book: bookReducer,
     media: mediaSlice.reducer,
     outbox: outboxReducer,

@@ -32,6 +32,7 @@ export type RootRoutes = RecordRoutes & {
   /** The editor for a draft, and a read-only view of anything later. */
   Order: {orderId: string};
   Admin: NavigatorScreenParams<AdminRoutes> | undefined;
+  Promotions: undefined;
   Settings: undefined;
   SyncQueue: undefined;
 };

@@ -16,6 +16,7 @@ import {
 import {LIMITS} from './limits';
 import {termsSchema} from './payment-term';
 import {reasonSchema} from './reason';
+import {undeliveredSchema} from './share';
 
 export const orderLineSchema = z.object({
   productId: id,
@@ -86,6 +87,8 @@ export const orderSchema = syncedRecordSchema.extend({
     z.object({
       contactIds: z.array(id).max(20),
       perLine: z.boolean().default(false),
+      /** Set by the server. */
+      undelivered: optional(z.array(undeliveredSchema).max(20)),
     }),
   ),
 

@@ -83,6 +83,8 @@ export interface PullReply extends Delta {
   epoch: string;
   role: Role;
   serverTime: string;
+  /** Whether the server has a mail server to send through. */
+  canEmail: boolean;
 }
 
 /** A download from scratch has two parts, so that all users share the larger one's pages. */

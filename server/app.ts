@@ -4,6 +4,7 @@ import type {LogOptions} from './http/logging';
 import {mediaRoutes} from './media/media.routes';
 import {recoveryRoutes} from './recovery/recovery.routes';
 import type {Services} from './services';
+import {shareRoutes} from './shares/shares.routes';
 
 export async function buildServer(
   services: Services,
@@ -13,5 +14,6 @@ export async function buildServer(
   const server = await buildCoreServer(services, {log, trustProxy});
   await mediaRoutes(server, services);
   recoveryRoutes(server, services);
+  shareRoutes(server, services);
   return server;
 }

@@ -3,6 +3,7 @@ import {type Database, openDatabase} from './database/connection';
 import {migrate} from './database/migrate';
 import {createPostgresStore} from './database/postgres-store';
 import {createThrottle, type Throttle} from './http/throttle';
+import {type Mailer, smtpMailer} from './mail/mailer';
 import type {RecordStore} from './records/record-store';
 import {noticeRestore} from './recovery/restores';
 import type {Settings} from './settings';
@@ -11,6 +12,8 @@ import type {Settings} from './settings';
 export interface CoreServices {
   records: RecordStore;
   clock: Clock;
+  /** Left out when email is not set up. */
+  mailer?: Mailer;
   throttle: Throttle;
 }
 
@@ -35,6 +38,9 @@ export async function openServices(
     clock,
     records: createPostgresStore(database),
     throttle: createThrottle(database, clock),
+    mailer: settings.SMTP_URL
+      ? smtpMailer(settings.SMTP_URL, settings.MAIL_FROM)
+      : undefined,
     close: () => database.destroy(),
   };
 }

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {ENTITIES, type Entity} from '../../models/entities';
+import {queueMail} from '../mail/mail-queue';
 import type {Batch} from '../records/record-store';
 import {appendToLog} from './change-log';
 import {upsertRows} from './columns';
@@ -77,5 +78,6 @@ export async function commitBatch(
   await writeOrderLines(database, batch.revisions.orders);
   await writeBookkeeping(database, batch);
   await writeCredentials(database, batch);
+  await queueMail(database, batch);
   await appendToLog(database, batch.announcements, batch.at);
 }

@@ -138,6 +138,13 @@ export const RECORD_COLUMNS: {[E in Entity]: ColumnsOf<RecordOf<E>>} = {
     token: 'text',
     sentAt: 'timestamptz',
     expiresAt: 'timestamptz',
+    emailTo: 'text',
+    revokedAt: 'timestamptz',
+    origin: 'text',
+    sentById: 'uuid',
+    mailStatus: 'text',
+    mailFailure: 'text',
+    answeredAt: 'timestamptz',
   },
 };
 

@@ -7,7 +7,7 @@ import {checkEpoch} from './epoch';
 import {audiencesFor, readDelta, readLogPage} from './log-pages';
 
 export function pull(
-  {records, clock}: CoreServices,
+  {records, clock, mailer}: CoreServices,
   user: User,
   query: PullQuery,
 ): Promise<PullReply> {
@@ -28,6 +28,7 @@ export function pull(
       epoch,
       role: user.role,
       serverTime: clock().toISOString(),
+      canEmail: mailer !== undefined,
     };
   });
 }

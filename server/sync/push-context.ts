@@ -16,6 +16,8 @@ export class PushContext {
   constructor(
     readonly workspace: Workspace,
     readonly user: User,
+    /** The address at which they reached the server. */
+    readonly origin?: string,
   ) {}
 
   async loadTombstones(ids: readonly string[]): Promise<void> {

@@ -89,6 +89,7 @@ export function push(
   user: User,
   sent: readonly unknown[],
   knownEpoch?: string,
+  origin?: string,
 ): Promise<Result[]> {
   return writeRecords(services, async workspace => {
     await checkEpoch(workspace.transaction, knownEpoch);
@@ -98,7 +99,7 @@ export function push(
       changes.map(({id}) => id),
     );
     const answered = new Map(earlier.map(result => [result.id, result]));
-    const context = new PushContext(workspace, user);
+    const context = new PushContext(workspace, user, origin);
     await loadFor(
       context,
       changes.filter(

@@ -5,6 +5,7 @@ import {
   pushRequestSchema,
 } from '../../models/sync';
 import type {HttpServer} from '../http/http-server';
+import {originOf} from '../http/origin';
 import type {CoreServices} from '../services';
 import {pull} from './pull.service';
 import {push} from './push.service';
@@ -21,8 +22,14 @@ export function syncRoutes(server: HttpServer, services: CoreServices): void {
         response: {200: pushReplySchema},
       },
     },
-    async ({user, body}) => ({
-      results: await push(services, user, body.changes, body.epoch),
+    async request => ({
+      results: await push(
+        services,
+        request.user,
+        request.body.changes,
+        request.body.epoch,
+        originOf(request),
+      ),
       serverTime: services.clock().toISOString(),
     }),
   );

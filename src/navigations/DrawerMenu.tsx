@@ -90,6 +90,7 @@ export function DrawerMenu({
         {TAB_LIST.map(({name, title, icon}) =>
           link(t(title), icon, 'Tabs', {screen: name}),
         )}
+        {link(t('repPromotions.title'), 'sale-outline', 'Promotions')}
         <View className="p-2">
           <Divider />
         </View>

@@ -22,6 +22,7 @@ const ROOT_PATHS = {
   Product: 'product/:productId',
   Customer: 'customer/:customerId',
   Admin: ADMIN_PATHS,
+  Promotions: 'promotions',
   Settings: 'settings',
   SyncQueue: 'sync',
 };

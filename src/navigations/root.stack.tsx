@@ -5,6 +5,7 @@ import {CustomerDetailScreen} from '../screens/customers/customer-detail.screen'
 import {OrderScreen} from '../screens/orders/order.screen';
 import {ProductDetailScreen} from '../screens/products/product-detail.screen';
 import {PreferencesScreen} from '../screens/settings/settings.screen';
+import {PromotionListScreen} from '../screens/sharing/promotion-list.screen';
 import {SyncQueueScreen} from '../screens/sync/sync-queue.screen';
 import {AdminArea} from './admin.stack';
 import {STACK_DEFAULTS} from './screen-layout';
@@ -19,6 +20,7 @@ export const MainStack = (): ReactElement => (
     <Stack.Screen name="Product" component={ProductDetailScreen} />
     <Stack.Screen name="Customer" component={CustomerDetailScreen} />
     <Stack.Screen name="Admin" component={AdminArea} />
+    <Stack.Screen name="Promotions" component={PromotionListScreen} />
     <Stack.Screen name="Settings" component={PreferencesScreen} />
     <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
   </Stack.Navigator>

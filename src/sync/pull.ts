@@ -2,6 +2,7 @@ import type {PullReply} from '../../models/sync';
 import type {AppThunk} from '../../store';
 import {bookChanged, bookStateOf} from '../features/records/book.slice';
 import {noteServerTime} from '../features/session/clock';
+import {emailSupportNoted} from '../features/sharing/sharing.slice';
 import {PAGE_TIMEOUT_MS, QUICK_TIMEOUT_MS} from '../services/http.service';
 import type {Bookmark, StoredBook} from './book/stored-book';
 import {download} from './download';
@@ -24,6 +25,7 @@ const catchUp =
         return false;
       }
       dispatch(noteServerTime(reply.serverTime));
+      dispatch(emailSupportNoted(reply.canEmail));
       await book.add(reply);
       mark = {
         ...mark,

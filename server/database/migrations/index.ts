@@ -1,10 +1,12 @@
 import {records} from './001-records';
 import {media} from './003-media';
+import {sharing} from './006-sharing';
 import {attempts} from './009-attempts';
 
 /** A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, string> = {
   '001-records': records,
   '003-media': media,
+  '006-sharing': sharing,
   '009-attempts': attempts,
 };

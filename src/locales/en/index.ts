@@ -5,6 +5,7 @@ import {address, contacts, customers} from './customers';
 import {media} from './media';
 import {editor, orders, problems} from './orders';
 import {products, quantity} from './products';
+import {repPromotions, sharing} from './sharing';
 import {entities, sync} from './sync';
 import {validation} from './validation';
 
@@ -21,7 +22,9 @@ export const en = {
   problems,
   products,
   quantity,
+  repPromotions,
   settings,
+  sharing,
   shell,
   signIn,
   sync,
