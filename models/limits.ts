@@ -16,5 +16,6 @@ export const LIMITS = {
   uploadMegabytes: 500,
   promotionTargets: 20_000,
   catalogPages: 500,
+  hotspotsPerCatalog: 15_000,
   hotspotsPerPage: 200,
 } as const;

@@ -1,3 +1,4 @@
+import {catalogRoutes} from './catalogs/catalogs.routes';
 import {buildCoreServer} from './core-app';
 import type {HttpServer} from './http/http-server';
 import type {LogOptions} from './http/logging';
@@ -13,6 +14,7 @@ export async function buildServer(
   const trustProxy = services.settings.TRUST_PROXY;
   const server = await buildCoreServer(services, {log, trustProxy});
   await mediaRoutes(server, services);
+  catalogRoutes(server, services);
   recoveryRoutes(server, services);
   shareRoutes(server, services);
   return server;

@@ -1,5 +1,6 @@
 import {settings, signIn} from './account';
 import {admin} from './admin';
+import {catalogEditor, catalogs} from './catalogs';
 import {common, shell} from './common';
 import {address, contacts, customers} from './customers';
 import {media} from './media';
@@ -12,6 +13,8 @@ import {validation} from './validation';
 export const en = {
   address,
   admin,
+  catalogEditor,
+  catalogs,
   common,
   contacts,
   customers,
