@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {RefreshControl, StyleSheet} from 'react-native';
+import {ActionButton} from '../../components/ActionButton';
+import {Page} from '../../components/Page';
+import {Screen} from '../../components/shell/Screen';
+import {useTheme} from '../../context/theme.context';
+import {useAppDispatch} from '../../hooks/useStore';
+import {synchronize} from '../../sync/synchronize';
+import {SIZES} from '../../utils/theme';
+import {SetupChecklist} from '../admin/components/SetupChecklist';
+import {NewDraftSheet} from '../order-editor/components/NewDraftSheet';
+import {AlertStrip} from './components/AlertStrip';
+import {SalesPanel} from './components/SalesPanel';
+
+const WIDEST = 1400;
+
+export function HomeScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [isRefreshing, setRefreshing] = useState(false);
+  const [isStarting, setStarting] = useState(false);
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    await dispatch(synchronize());
+    setRefreshing(false);
+  }
+
+  return (
+    <Screen title={t('home.title')} isTop>
+      <Page
+        maxWidth={WIDEST}
+        contentContainerStyle={styles.page}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+          />
+        }>
+        <SetupChecklist />
+        <AlertStrip />
+        <SalesPanel />
+      </Page>
+      <ActionButton
+        actions={[
+          {
+            label: t('orders.new.order'),
+            icon: 'cart-plus',
+            onPress: () => setStarting(true),
+          },
+        ]}
+      />
+      {isStarting && (
+        <NewDraftSheet
+          type="order"
+          onStarted={orderId => navigation.navigate('Order', {orderId})}
+          onClose={() => setStarting(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {paddingBottom: SIZES.floatClearance},
+});
