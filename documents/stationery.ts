@@ -1,4 +1,5 @@
 import type {Company} from '../models/company';
+import {formatDay, formatMoney, formatNumber} from '../rules/format';
 import type {DocumentWord} from './words';
 
 export interface DocumentFonts {
@@ -11,6 +12,13 @@ export interface Formats {
   number: (value: number | string) => string;
   day: (day: string) => string;
 }
+
+/** In the locale of whatever runs it. */
+export const localFormats = (currency: string): Formats => ({
+  money: decimal => formatMoney(decimal, currency),
+  number: formatNumber,
+  day: formatDay,
+});
 
 /** Everything but the order. The tablet and the server each hand in their own. */
 export interface Stationery {

@@ -1,18 +1,23 @@
 import {type PDFDocument, type RGB, rgb} from '@cantoo/pdf-lib';
+import {PALETTES} from '../models/palette';
 import type {DocumentFonts} from './stationery';
 import {Typeface} from './typeface';
 
-const ink = (red: number, green: number, blue: number): RGB =>
-  rgb(red / 255, green / 255, blue / 255);
+function ink(hex: string): RGB {
+  const channel = (at: number): number =>
+    Number((parseInt(hex.slice(at, at + 2), 16) / 255).toFixed(3));
+  return rgb(channel(1), channel(3), channel(5));
+}
 
-/** The light theme's colours. */
+const {light} = PALETTES;
+
 export const INKS = {
-  text: ink(15, 23, 42),
-  muted: ink(100, 116, 139),
-  primary: ink(79, 70, 229),
-  danger: ink(190, 18, 60),
-  rule: ink(226, 232, 240),
-  band: ink(241, 245, 249),
+  text: ink(light.text),
+  muted: ink(light.muted),
+  primary: ink(light.ink.primary),
+  danger: ink(light.ink.danger),
+  rule: ink(light.divider),
+  band: ink(light.raised),
 };
 
 export interface TextStyle {

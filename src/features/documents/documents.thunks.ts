@@ -1,5 +1,5 @@
 import type {PdfFile, PdfLayout} from '../../../documents/order-pdf';
-import {readDocumentFonts} from '../../../documents/stationery';
+import {localFormats, readDocumentFonts} from '../../../documents/stationery';
 import type {Order} from '../../../models/order';
 import {reprice} from '../../../rules/drafts';
 import {withFreshCopies, withMissingCopies} from '../../../rules/order-copy';
@@ -7,7 +7,6 @@ import {pricingDay} from '../../../rules/order-date';
 import type {AppThunk} from '../../../store';
 import type {Printing} from '../../device/printing';
 import {i18n} from '../../locales';
-import {formatDay, formatMoney, formatNumber} from '../../utils/format';
 import {readLogo} from '../media/media.thunks';
 import {selectCopySources} from '../orders/orders.selectors';
 import {selectCompany} from '../records/records.selectors';
@@ -49,11 +48,7 @@ export const makePdfs =
         fonts,
         logo,
         say: (word, replace) => i18n.t(`documents.words.${word}`, {replace}),
-        formats: {
-          money: decimal => formatMoney(decimal, company.currency),
-          number: formatNumber,
-          day: formatDay,
-        },
+        formats: localFormats(company.currency),
       },
       layout,
     );

@@ -12,8 +12,13 @@ import {
   selectCustomerNameOf,
   selectOpenDrafts,
 } from '../../../features/orders/orders.selectors';
+import {
+  type FailedMail,
+  selectFailedMail,
+  selectNewBuyerQuotes,
+} from '../../../features/sharing/sharing.selectors';
 import {useMoney} from '../../../hooks/useMoney';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useAppSelector, useRecord} from '../../../hooks/useStore';
 import {type Accent, SIZES} from '../../../utils/theme';
 
 const MOST_OF_A_KIND = 4;
@@ -78,6 +83,23 @@ function OrderAlert({
   );
 }
 
+function MailAlert({customerId, orderId, to}: FailedMail): ReactElement {
+  const navigation = useNavigation();
+  const customer = useRecord('customers', customerId);
+  return (
+    <Alert
+      kind="failedMail"
+      title={customer?.name ?? to}
+      detail={customer && to}
+      onPress={() =>
+        orderId
+          ? navigation.navigate('Order', {orderId})
+          : navigation.navigate('Customer', {customerId})
+      }
+    />
+  );
+}
+
 interface OrderAlertsProps {
   kind: AlertKind;
   orders: readonly Order[];
@@ -114,7 +136,9 @@ function OrderAlerts({kind, orders, only}: OrderAlertsProps): ReactElement {
 export function AlertStrip(): ReactElement | null {
   const {t} = useTranslation();
   const open = [...useAppSelector(selectOpenDrafts, shallowEqual)].reverse();
-  if (open.length === 0) {
+  const quotes = useAppSelector(selectNewBuyerQuotes);
+  const failedMail = useAppSelector(selectFailedMail);
+  if (open.length + quotes.length + failedMail.length === 0) {
     return null;
   }
   const returned = open.filter(order => stageOf(order) === 'needsChanges');
@@ -126,6 +150,10 @@ export function AlertStrip(): ReactElement | null {
         style={styles.strip}
         contentContainerStyle={styles.alerts}>
         <OrderAlerts kind="returned" orders={returned} only="needsChanges" />
+        <OrderAlerts kind="buyerQuote" orders={quotes} only="quote" />
+        {failedMail.slice(0, MOST_OF_A_KIND).map(mail => (
+          <MailAlert key={mail.id} {...mail} />
+        ))}
         <OrderAlerts kind="draft" orders={drafts} only="draft" />
       </ScrollView>
     </Section>
