@@ -16,6 +16,7 @@ import {useSharingAnnouncements} from './src/hooks/useSharingAnnouncements';
 import {useAppDispatch, useAppSelector} from './src/hooks/useStore';
 import {useSyncAnnouncements} from './src/hooks/useSyncAnnouncements';
 import './src/locales';
+import {keepFiguresFresh} from './src/middleware/dashboard.middleware';
 import {keepInSync} from './src/middleware/sync.middleware';
 import {AppNavigator} from './src/navigations/AppNavigator';
 import {SignInScreen} from './src/screens/sign-in/sign-in.screen';
@@ -28,6 +29,7 @@ import {FirstSyncScreen} from './src/screens/sync/first-sync.screen';
 function SignedIn(): ReactElement {
   const dispatch = useAppDispatch();
   const hasBook = useAppSelector(state => state.book.isComplete);
+  useEffect(() => dispatch(keepFiguresFresh()), [dispatch]);
   useEffect(() => dispatch(keepInSync()), [dispatch]);
   useSyncAnnouncements();
   useSharingAnnouncements();

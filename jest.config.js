@@ -12,7 +12,7 @@ const node = {
   },
   // Jest cannot load packages that ship only as ES modules without this.
   transformIgnorePatterns: [
-    '/node_modules/(?!(uuid|content-disposition|cookie|@fastify/cookie|file-type|strtok3|token-types|@tokenizer|@borewit|uint8array-extras)/)',
+    '/node_modules/(?!(uuid|fontkit|restructure|dfa|unicode-properties|unicode-trie|content-disposition|cookie|@fastify/cookie|file-type|strtok3|token-types|@tokenizer|@borewit|uint8array-extras)/)',
   ],
 };
 
@@ -29,7 +29,7 @@ const native = platform => ({
     '<rootDir>/dev/testing/native-setup.js',
   ],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@reduxjs|immer|nativewind|react-redux|standard-navigation|uuid))',
+    '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@reduxjs|immer|nativewind|react-redux|standard-navigation|fontkit|restructure|dfa|unicode-|fflate|uuid))',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

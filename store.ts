@@ -13,6 +13,11 @@ import {type Persistor, persistStore} from 'redux-persist';
 import type {CoreDevice, KeyValueStorage} from './src/device/core-device';
 import {mediaSlice, type MediaState} from './src/features/media/media.slice';
 import {
+  dashboardSlice,
+  type DashboardState,
+  KEPT_FIGURES,
+} from './src/features/dashboard/dashboard.slice';
+import {
   type CurrentOrderState,
   currentOrderSlice,
 } from './src/features/orders/current-order.slice';
@@ -58,6 +63,7 @@ export interface RootState {
   sync: SyncState;
   currentOrder: CurrentOrderState;
   sharing: SharingState;
+  dashboard: DashboardState;
   book: BookState;
   media: MediaState;
   outbox: OutboxState;
@@ -111,6 +117,11 @@ const rootReducer = (
     sync: forUser.persist('sync', syncSlice.reducer, ['lastSyncAt']),
     currentOrder: forUser.persist('currentOrder', currentOrderSlice.reducer),
     sharing: forUser.persist('sharing', sharingSlice.reducer),
+    dashboard: forUser.persist(
+      'dashboard',
+      dashboardSlice.reducer,
+      KEPT_FIGURES,
+    ),
     book: bookReducer,
     media: mediaSlice.reducer,
     outbox: outboxReducer,

@@ -9,6 +9,7 @@ export const LIMITS = {
   note: 4000,
   description: 20_000,
   shipAddresses: 500,
+  confirmationContacts: 20,
   productImages: 30,
   imageMegabytes: 50,
   imageMegapixels: 120,

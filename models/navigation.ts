@@ -7,6 +7,8 @@ type RecordRoutes = {
   Customer: {customerId: string};
 };
 
+export type HomeRoutes = {Home: undefined};
+
 export type ProductRoutes = Pick<RecordRoutes, 'Product'> & {
   ProductList: undefined;
 };
@@ -22,6 +24,7 @@ export type OrderRoutes = {
 };
 
 export type TabRoutes = {
+  HomeTab: NavigatorScreenParams<HomeRoutes> | undefined;
   ProductsTab: NavigatorScreenParams<ProductRoutes> | undefined;
   CustomersTab: NavigatorScreenParams<CustomerRoutes> | undefined;
   OrdersTab: NavigatorScreenParams<OrderRoutes> | undefined;

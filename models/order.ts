@@ -85,7 +85,7 @@ export const orderSchema = syncedRecordSchema.extend({
   /** Who is mailed the PDF once there is a number. */
   confirmation: optional(
     z.object({
-      contactIds: z.array(id).max(20),
+      contactIds: z.array(id).max(LIMITS.confirmationContacts),
       perLine: z.boolean().default(false),
       /** Set by the server. */
       undelivered: optional(z.array(undeliveredSchema).max(20)),

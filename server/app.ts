@@ -1,5 +1,6 @@
 import {catalogRoutes} from './catalogs/catalogs.routes';
 import {buildCoreServer} from './core-app';
+import {dashboardRoutes} from './dashboard/dashboard.routes';
 import type {HttpServer} from './http/http-server';
 import type {LogOptions} from './http/logging';
 import {mediaRoutes} from './media/media.routes';
@@ -15,6 +16,7 @@ export async function buildServer(
   const server = await buildCoreServer(services, {log, trustProxy});
   await mediaRoutes(server, services);
   catalogRoutes(server, services);
+  dashboardRoutes(server, services);
   recoveryRoutes(server, services);
   shareRoutes(server, services);
   return server;

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {ENTITIES, type Entity} from '../../models/entities';
 import {queueMail} from '../mail/mail-queue';
+import {writeSalesFacts} from '../dashboard/sales-facts';
 import type {Batch} from '../records/record-store';
 import {appendToLog} from './change-log';
 import {upsertRows} from './columns';
@@ -76,6 +77,7 @@ export async function commitBatch(
     await writeEntity(entity);
   }
   await writeOrderLines(database, batch.revisions.orders);
+  await writeSalesFacts(database, batch.revisions.orders);
   await writeBookkeeping(database, batch);
   await writeCredentials(database, batch);
   await queueMail(database, batch);

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {CoreDevice} from './core-device';
 import type {FilePicker, ShareSheet} from './exchange';
+import type {Printing} from './printing';
 import type {VideoViewProps} from './media';
 
 export interface Notifications {
@@ -25,6 +26,7 @@ export interface Device extends CoreDevice {
   notifications: Notifications;
   filePicker: FilePicker;
   shareSheet: ShareSheet;
+  printing: Printing;
   DateInput: ComponentType<DateInputProps>;
   VideoView: ComponentType<VideoViewProps>;
   findOfflineGaps(): Promise<OfflineGap[]>;

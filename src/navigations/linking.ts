@@ -3,6 +3,7 @@ import type {DrawerRoutes} from '../../models/navigation';
 import {ADMIN_PATHS} from './admin.routes';
 
 const TAB_PATHS = {
+  HomeTab: {path: 'home', screens: {Home: ''}},
   ProductsTab: {
     path: 'products',
     initialRouteName: 'ProductList',

@@ -3,6 +3,7 @@ import type {ComponentType} from 'react';
 import type {TabRoutes} from '../../models/navigation';
 import type {IconName} from '../components/Icon';
 import {CustomersArea} from './customers.stack';
+import {HomeArea} from './home.stack';
 import {OrdersArea} from './orders.stack';
 import {ProductsArea} from './products.stack';
 
@@ -15,6 +16,12 @@ export interface TabEntry {
 
 /** The tab bar and the drawer both list these. */
 export const TAB_LIST: readonly TabEntry[] = [
+  {
+    name: 'HomeTab',
+    title: 'home.title',
+    icon: 'view-dashboard-outline',
+    Area: HomeArea,
+  },
   {
     name: 'ProductsTab',
     title: 'products.title',

@@ -1,5 +1,6 @@
 import {records} from './001-records';
 import {media} from './003-media';
+import {salesFacts} from './005-sales-facts';
 import {sharing} from './006-sharing';
 import {attempts} from './009-attempts';
 
@@ -7,6 +8,7 @@ import {attempts} from './009-attempts';
 export const MIGRATIONS: Record<string, string> = {
   '001-records': records,
   '003-media': media,
+  '005-sales-facts': salesFacts,
   '006-sharing': sharing,
   '009-attempts': attempts,
 };

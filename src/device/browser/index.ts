@@ -6,6 +6,7 @@ import {filePicker} from './file-picker';
 import {findFreeBytes, openMediaFolder} from './media-folder';
 import {notifications} from './notifications';
 import {findOfflineGaps} from './offline-readiness';
+import {printing} from './printing';
 import {secureStore} from './secure-store';
 import {shareSheet} from './share-sheet';
 import {VideoView} from './VideoView';
@@ -21,6 +22,7 @@ export const browserDevice: Device = {
   notifications,
   filePicker,
   shareSheet,
+  printing,
   DateInput,
   VideoView,
   findOfflineGaps,

@@ -6,6 +6,7 @@ import {DateInput} from './DateInput';
 import {filePicker} from './file-picker';
 import {findFreeBytes, openMediaFolder} from './media-folder';
 import {notifications} from './notifications';
+import {printing} from './printing';
 import {secureStore} from './secure-store';
 import {shareSheet} from './share-sheet';
 import {VideoView} from './VideoView';
@@ -20,6 +21,7 @@ export const nativeDevice: Device = {
   notifications,
   filePicker,
   shareSheet,
+  printing,
   DateInput,
   VideoView,
   // An installed app has its code and its storage for good.

@@ -3,6 +3,8 @@ import {admin} from './admin';
 import {catalogEditor, catalogs} from './catalogs';
 import {common, shell} from './common';
 import {address, contacts, customers} from './customers';
+import {documents} from './documents';
+import {home} from './home';
 import {media} from './media';
 import {editor, orders, problems} from './orders';
 import {products, quantity} from './products';
@@ -18,8 +20,10 @@ export const en = {
   common,
   contacts,
   customers,
+  documents,
   editor,
   entities,
+  home,
   media,
   orders,
   problems,
