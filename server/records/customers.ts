@@ -1,5 +1,6 @@
 import type {Customer} from '../../models/customer';
 import {isManager} from '../../rules/access';
+import {coordinatesAfter, pinnedAddress} from '../../rules/locations';
 import {checkReferences, checkUnique} from './integrity';
 import {nextAccountNumber} from './serials';
 import type {Workspace} from './workspace';
@@ -20,7 +21,7 @@ async function moveOrders(
   }
 }
 
-/** Stores a customer with all that follows. A blank account number is kept or given. */
+/** Stores a customer with all that follows. A missing account number or location is kept or given. */
 export async function saveCustomer(
   workspace: Workspace,
   sent: Customer,
@@ -28,8 +29,13 @@ export async function saveCustomer(
   const stored = await workspace.get('customers', sent.id);
   await checkReferences(workspace, 'customers', sent);
   await checkUnique(workspace, 'customers', sent);
+  const address = pinnedAddress(sent);
+  const coordinates =
+    coordinatesAfter(sent, stored) ?? (address && workspace.geocode?.(address));
   const customer = {
     ...sent,
+    lat: coordinates?.lat,
+    lng: coordinates?.lng,
     accountNo:
       sent.accountNo ||
       stored?.accountNo ||
