@@ -1,6 +1,7 @@
 import {catalogRoutes} from './catalogs/catalogs.routes';
 import {buildCoreServer} from './core-app';
 import {dashboardRoutes} from './dashboard/dashboard.routes';
+import {geocodingRoutes} from './geocoding/geocoding.routes';
 import type {HttpServer} from './http/http-server';
 import type {LogOptions} from './http/logging';
 import {mediaRoutes} from './media/media.routes';
@@ -19,5 +20,6 @@ export async function buildServer(
   dashboardRoutes(server, services);
   recoveryRoutes(server, services);
   shareRoutes(server, services);
+  geocodingRoutes(server, services);
   return server;
 }

@@ -4,6 +4,7 @@ import {migrate} from './database/migrate';
 import {createPostgresStore} from './database/postgres-store';
 import {createThrottle, type Throttle} from './http/throttle';
 import {type Mailer, smtpMailer} from './mail/mailer';
+import {type Geocoder, openGeocoder} from './geocoding/geocoder';
 import type {RecordStore} from './records/record-store';
 import {noticeRestore} from './recovery/restores';
 import type {Settings} from './settings';
@@ -15,12 +16,15 @@ export interface CoreServices {
   /** Left out when email is not set up. */
   mailer?: Mailer;
   throttle: Throttle;
+  /** Without one, customers have only the coordinates that they are sent with. */
+  geocode?: Geocoder;
 }
 
 /** What the whole server is handed. */
 export interface Services extends CoreServices {
   database: Database;
   settings: Settings;
+  geocode: Geocoder;
   close: () => Promise<void>;
 }
 
@@ -30,12 +34,13 @@ export async function openServices(
   clock: Clock,
 ): Promise<Services> {
   const database = await openDatabase(settings.DATABASE_URL);
-  await migrate(database);
   await noticeRestore(database, clock());
+  const [geocode] = await Promise.all([openGeocoder(), migrate(database)]);
   return {
     database,
     settings,
     clock,
+    geocode,
     records: createPostgresStore(database),
     throttle: createThrottle(database, clock),
     mailer: settings.SMTP_URL

@@ -34,6 +34,7 @@ export class Workspace {
   constructor(
     readonly transaction: Transaction,
     readonly at: Date,
+    readonly geocode?: CoreServices['geocode'],
   ) {
     this.now = at.toISOString();
     this.caches = byEntity(
@@ -124,11 +125,15 @@ export class Workspace {
 
 /** The one way to change synced records. If `work` throws, nothing is stored. */
 export function writeRecords<Value>(
-  {records, clock}: Pick<CoreServices, 'records' | 'clock'>,
+  {
+    records,
+    clock,
+    geocode,
+  }: Pick<CoreServices, 'records' | 'clock' | 'geocode'>,
   work: (workspace: Workspace) => Promise<Value>,
 ): Promise<Value> {
   return records.write(async transaction => {
-    const workspace = new Workspace(transaction, clock());
+    const workspace = new Workspace(transaction, clock(), geocode);
     const value = await work(workspace);
     await transaction.commit(await workspace.toBatch());
     return value;

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {BLANK_ADDRESS} from '../../../../models/address';
 import type {Customer} from '../../../../models/customer';
 import {addressLines} from '../../../../rules/addresses';
+import {hasMoved} from '../../../../rules/locations';
 import {findLookalikes} from '../../../../rules/lookalikes';
 import {findClashes} from '../../../../rules/uniqueness';
 import {Button, IconButton} from '../../../components/Button';
@@ -132,8 +133,14 @@ export function CustomerSheet({
       const shipAddresses = values.shipAddresses.filter(
         address => addressLines(address).length > 0,
       );
+      const unpinned = customer &&
+        hasMoved(customer, values) && {lat: undefined, lng: undefined};
       const saved = await dispatch(
-        saveFields('customers', customer, {...values, shipAddresses}),
+        saveFields('customers', customer, {
+          ...values,
+          ...unpinned,
+          shipAddresses,
+        }),
       );
       onClose();
       onSaved?.(saved);
