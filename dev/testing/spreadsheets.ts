@@ -1,0 +1,31 @@
+import type {ErrorReply} from '../../models/api';
+import type {ImportReport, SheetKind} from '../../models/spreadsheets';
+import type {Answer, ApiClient} from './api-client';
+
+/** Posts a file as other systems do: the file first, then any fields. */
+export function postSheet(
+  client: ApiClient,
+  path: SheetKind | `${SheetKind}?${string}`,
+  content: string | Uint8Array,
+  fields: Record<string, string> = {},
+): Promise<Answer<ImportReport & Partial<ErrorReply>>> {
+  const form = new FormData();
+  form.append('file', new Blob([content as BlobPart]), 'sheet');
+  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+  return client.call('POST', `/imports/${path}`, form);
+}
+
+export async function download(
+  {endpoint, token}: ApiClient,
+  path: string,
+): Promise<Buffer> {
+  const response = await endpoint.fetch(endpoint.url + path, {
+    headers: {authorization: `Bearer ${token}`},
+  });
+  if (!response.ok) {
+    throw new Error(
+      `The server answered ${response.status}: ${await response.text()}`,
+    );
+  }
+  return Buffer.from(await response.arrayBuffer());
+}
