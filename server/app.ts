@@ -8,6 +8,8 @@ import {mediaRoutes} from './media/media.routes';
 import {recoveryRoutes} from './recovery/recovery.routes';
 import type {Services} from './services';
 import {shareRoutes} from './shares/shares.routes';
+import {exportRoutes} from './spreadsheets/export.routes';
+import {importRoutes} from './spreadsheets/import.routes';
 
 export async function buildServer(
   services: Services,
@@ -21,5 +23,7 @@ export async function buildServer(
   recoveryRoutes(server, services);
   shareRoutes(server, services);
   geocodingRoutes(server, services);
+  importRoutes(server, services);
+  exportRoutes(server, services);
   return server;
 }
