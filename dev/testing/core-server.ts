@@ -1,7 +1,8 @@
 import {ensureManager} from '../../server/accounts/users.service';
+import type {Clock} from '../../server/clock';
 import {buildCoreServer} from '../../server/core-app';
 import type {HttpServer} from '../../server/http/http-server';
-import type {Throttle} from '../../server/http/throttle';
+import type {RecordStore} from '../../server/records/record-store';
 import type {CoreServices} from '../../server/services';
 import {injectedFetch} from '../stand-ins/injected-fetch';
 import {MemoryStore} from '../stand-ins/memory-store';
@@ -21,10 +22,15 @@ export interface TestServer extends Endpoint {
   close: () => Promise<void>;
 }
 
-export const NO_THROTTLE: Throttle = {
-  spend: async () => {},
-  check: async () => {},
-};
+/** A record store and a clock, and nothing that needs more. */
+export const bareServices = (
+  records: RecordStore,
+  clock: Clock,
+): CoreServices => ({
+  records,
+  clock,
+  throttle: {spend: async () => {}, check: async () => {}},
+});
 
 export async function addFirstManager(
   services: CoreServices,
@@ -42,11 +48,7 @@ export async function addFirstManager(
 /** Sign-in, push and pull on the in-memory store. */
 export async function startMemoryServer(): Promise<TestServer> {
   const clock = new TestClock();
-  const services = {
-    records: new MemoryStore(),
-    clock: clock.now,
-    throttle: NO_THROTTLE,
-  };
+  const services = bareServices(new MemoryStore(), clock.now);
   const http = await buildCoreServer(services);
   const endpoint = {url: 'https://linefolio.test', fetch: injectedFetch(http)};
   const manager = await addFirstManager(services, endpoint);

@@ -28,7 +28,7 @@ function readersOf(part: BookPart, user: User): Omit<LogQuery, 'after'> {
 /** The app's faster way to a first sync. A pull with no cursor gives the same records. */
 export function downloadRoutes(
   server: HttpServer,
-  {records}: CoreServices,
+  services: CoreServices,
 ): void {
   const pages = new ReadyPages();
 
@@ -43,7 +43,7 @@ export function downloadRoutes(
       },
     },
     ({user}) =>
-      records.read(async snapshot => ({
+      services.records.read(async snapshot => ({
         epoch: await snapshot.epoch(),
         role: user.role,
         cursor: cursorOf(await snapshot.lastStamp()),
@@ -67,11 +67,12 @@ export function downloadRoutes(
       },
     },
     async ({user, params, query, headers}, reply) => {
-      const {last, hasMore, gzipped} = await records.read(async snapshot =>
-        pages.get(snapshot, user, await checkEpoch(snapshot, query.epoch), {
-          after: query.since ? stampOf(query.since) : 0n,
-          ...readersOf(params.part, user),
-        }),
+      const {last, hasMore, gzipped} = await services.records.read(
+        async snapshot =>
+          pages.get(snapshot, user, await checkEpoch(snapshot, query.epoch), {
+            after: query.since ? stampOf(query.since) : 0n,
+            ...readersOf(params.part, user),
+          }),
       );
       reply.type('text/plain; charset=utf-8');
       if (hasMore) {
