@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {amount, day, id, text, unitPrice} from './fields';
+import {amount, day, id, moment, text, unitPrice} from './fields';
 import {LIMITS} from './limits';
 
 const aboutProduct = z.object({productId: id, name: text()});
@@ -49,6 +49,8 @@ export type ProblemOf<Code extends OrderProblem['code']> = Extract<
 export const reasonSchema = z.object({
   code: text(LIMITS.code),
   message: text(LIMITS.orderRows * 1000),
+  /** When the server returned a submitted order. */
+  returnedAt: moment.optional(),
   problems: z
     .array(orderProblemSchema)
     .max(LIMITS.orderRows * 5)

@@ -13,6 +13,8 @@ export const changeEnvelopeSchema = z.object({
   entity: z.enum(ENTITIES),
   op: z.enum(['put', 'delete']),
   record: z.unknown(),
+  /** For an order: the `returnedAt` that its author knew of, or empty for none. */
+  seenReturn: z.string().optional(),
 });
 
 export type Edit<E extends Entity = Entity> = {
@@ -22,7 +24,10 @@ export type Edit<E extends Entity = Entity> = {
 }[E];
 
 /** `id` names the change, not the record. */
-export type Change<E extends Entity = Entity> = Edit<E> & {id: string};
+export type Change<E extends Entity = Entity> = Edit<E> & {
+  id: string;
+  seenReturn?: string;
+};
 
 /** The epoch that the caller knows. Given one that is past, the server answers 409 `epochChanged`. */
 const knownEpoch = z.string().optional();

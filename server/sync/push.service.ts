@@ -12,6 +12,7 @@ import {PushContext} from './push-context';
 import {type MalformedChange, readChange} from './read-change';
 import type {Outcome} from './writers/entity-writer';
 import {WRITERS} from './writers';
+import {checkSawReturn} from './writers/orders';
 
 const putsOf = <E extends Entity>(
   changes: readonly Change[],
@@ -70,6 +71,9 @@ async function decide(
   try {
     if ('fault' in change) {
       throw invalid(change.fault);
+    }
+    if (change.entity === 'orders') {
+      await checkSawReturn(context, change);
     }
     const {number, keptBecause} = (await apply(context, change)) ?? {};
     return keptBecause

@@ -37,5 +37,5 @@ export function readChange(
     id: entity === 'company' ? COMPANY_ID : parsed.data.id,
     updatedAt: parsed.data.updatedAt > now ? now : parsed.data.updatedAt,
   };
-  return {id, entity, op, record} as Change;
+  return {...envelope.data, record} as Change;
 }

@@ -15,6 +15,7 @@ import {openStore} from '../../store';
 import {selectOrder} from '../features/orders/orders.selectors';
 import {
   convertQuote,
+  deleteDraft,
   editDraft,
   keepAsNewDraft,
   submitDraft,
@@ -298,6 +299,23 @@ describe('when the server says no', () => {
       returnReason: {code: 'productGone'},
       lines: [{name: 'Teapot'}],
     });
+  });
+
+  test('a returned order outlives a later delete from a device that never knew it was submitted', async () => {
+    const id = await tablet.writeDraft(customer, [[teapot, 1]]);
+    await tablet.sync();
+    const laptop = await synced(rep);
+    await manager.store([put('products', {...teapot, basePrice: '11.00'})]);
+    await tablet.dispatch(submitDraft(id));
+    await tablet.sync();
+    await laptop.dispatch(deleteDraft(id));
+    await laptop.sync();
+    expect(await onServer('orders')).toMatchObject([
+      {returnReason: {code: 'priceChanged'}},
+    ]);
+    await laptop.dispatch(deleteDraft(id));
+    await laptop.sync();
+    expect(await onServer('orders')).toEqual([]);
   });
 
   test('a draft that lost can be kept as a new one', async () => {

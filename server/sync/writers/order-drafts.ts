@@ -109,7 +109,9 @@ export async function writeDraft(
   }
   const unconverted = await conversionProblems(workspace, admitted);
   const problems = [...unconverted, ...(submission?.problems ?? [])];
-  const reason = problems.length > 0 ? reasonFor(problems) : undefined;
+  const returnedAt = submission && workspace.now;
+  const reason =
+    problems.length > 0 ? {...reasonFor(problems), returnedAt} : undefined;
   if (reason && problems.some(({code}) => code === 'productGone')) {
     throw new Refusal(409, reason.code, reason.message, problems);
   }

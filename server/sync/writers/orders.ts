@@ -1,4 +1,5 @@
 import type {Order} from '../../../models/order';
+import type {Change} from '../../../models/sync';
 import {isManager} from '../../../rules/access';
 import {isSameSubmission} from '../../../rules/drafts';
 import {canMove, isServerOwned} from '../../../rules/order-status';
@@ -77,3 +78,19 @@ export const orderWriter: EntityWriter<'orders'> = {
     }
   },
 };
+
+/** A Submit that came back for changes still beats an edit or a delete made without knowing of it. */
+export async function checkSawReturn(
+  {workspace}: PushContext,
+  {record, seenReturn}: Change<'orders'>,
+): Promise<void> {
+  const returnedAt =
+    (await workspace.get('orders', record.id))?.returnReason?.returnedAt ?? '';
+  const isSubmit = 'status' in record && record.status === 'pendingSync';
+  if (seenReturn !== undefined && seenReturn < returnedAt && !isSubmit) {
+    throw conflict(
+      'superseded',
+      'It was submitted from another device, and came back for changes.',
+    );
+  }
+}

@@ -1,5 +1,5 @@
 import type {Entity, RecordOf} from '../../../models/entities';
-import type {AppThunk} from '../../../store';
+import type {AppThunk, RootState} from '../../../store';
 import type {OutboxEntry} from '../../sync/outbox/entry';
 import {serverNow} from '../session/clock';
 import {editsSaved} from './outbox.slice';
@@ -17,6 +17,20 @@ interface Assignable {
 
 const justAfter = (moment: string): string =>
   new Date(Date.parse(moment) + 1).toISOString();
+
+/** When the server last returned this order, as far as this device has heard. */
+function selectSeenReturn(state: RootState, orderId: string): string {
+  const entry = selectEntry(state, 'orders', orderId);
+  const heard = [
+    state.book.tables.orders.get(orderId)?.returnReason?.returnedAt,
+    entry?.reason?.returnedAt,
+    entry?.seenReturn,
+  ];
+  return heard.reduce<string>(
+    (latest, at = '') => (at > latest ? at : latest),
+    '',
+  );
+}
 
 const queue =
   (
@@ -49,6 +63,8 @@ const queue =
         state: 'queued',
         assigns:
           unsent?.assigns || record.assignedRepId !== edited?.assignedRepId,
+        seenReturn:
+          entity === 'orders' ? selectSeenReturn(state, record.id) : undefined,
       } as OutboxEntry;
     });
     await outbox.save(entries);

@@ -21,6 +21,7 @@ export type OutboxEntry<E extends Entity = Entity> = Edit<E> & {
   reason?: Reason;
   /** Whether its author chose the record's rep. */
   assigns: boolean;
+  seenReturn?: Change['seenReturn'];
 };
 
 export const recordKey = ({entity, id}: RecordRef): string => `${entity}/${id}`;
@@ -41,7 +42,8 @@ export function toChange({
   op,
   record,
   assigns,
+  seenReturn,
 }: OutboxEntry): Change {
   const sent = assigns ? record : {...record, assignedRepId: undefined};
-  return {id: changeId, entity, op, record: sent} as Change;
+  return {id: changeId, entity, op, record: sent, seenReturn} as Change;
 }
