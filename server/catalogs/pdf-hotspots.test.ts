@@ -246,3 +246,11 @@ test('a lone SKU is big enough for a finger, and the rows of a price list never 
     .slice(1)
     .forEach((row, at) => expect(gapBetween(row, rows[at])).toBeCloseTo(0, 3));
 });
+
+test('a hotspot keeps to its column when a neighbour’s price stands beside its SKU', async () => {
+  const [spots] = await hotspotsOf((page, photo) => {
+    productGrid('Not sold', 'KT-102')(page, photo);
+    page.drawText('now at only $12.00', {x: 218, y: 526});
+  });
+  expect(spots).toMatchObject([{sku: 'KT-102', x: expect.closeTo(0.53, 1)}]);
+});

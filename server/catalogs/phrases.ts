@@ -26,12 +26,16 @@ function jointBefore(
   letters: readonly Letter[],
   index: number,
 ): '' | ' ' | 'end' {
-  const [before, letter, after] = [-1, 0, 1].map(step => letters[index + step]);
+  const [earlier, before, letter, after] = [-2, -1, 0, 1].map(
+    step => letters[index + step],
+  );
   if (!before || !letter) {
     return 'end';
   }
   const line = Math.max(lineHeightOf(before), lineHeightOf(letter));
-  const gap = gapBetween(before.box, letter.box) / line;
+  const gapOf = (one?: Letter, other?: Letter): number =>
+    one && other ? gapBetween(one.box, other.box) / line : Infinity;
+  const gap = gapOf(before, letter);
   if (!letter.startsRun) {
     // A word that is broken at its hyphen goes on in the next line.
     return gap < WORD_SPACING || plainly(before.text) === '-' ? '' : 'end';
@@ -42,9 +46,12 @@ function jointBefore(
   if (gap >= WORD_SPACING || drift >= LETTER_SPACING) {
     return 'end';
   }
-  const isSpacedOut =
-    (index === 1 || before.startsRun) && (after?.startsRun ?? true);
-  return gap < (isSpacedOut ? LETTER_SPACING : TOUCHING) ? '' : ' ';
+  // In spaced-out type, only a gap that is wider than its neighbours parts two words.
+  const spacing = Math.max(
+    0,
+    Math.min(gapOf(earlier, before), gapOf(letter, after)),
+  );
+  return gap < Math.min(spacing + TOUCHING, LETTER_SPACING) ? '' : ' ';
 }
 
 /** A PDF places runs of letters and knows no words, so these are found from where the letters stand. */

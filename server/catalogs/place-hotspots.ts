@@ -30,12 +30,13 @@ const MARGIN = 0.006;
 
 const lineHeightOf = ({box}: Mark): number => Math.min(box.w, box.h);
 
-/** The SKU with the lines that adjoin it, such as the name and the price. */
+/** The SKU with the lines over and under it, such as the name. What is beside it may be the next column's. */
 function captionOf(
   mark: Mark,
   lines: readonly Box[],
   marks: readonly Mark[],
 ): Box {
+  const gapAlongText = mark.box.w >= mark.box.h ? gapAcross : gapDown;
   const distance = (line: Box): number => gapBetween(line, mark.box);
   const isNearerToAnother = (line: Box, caption: Box): boolean =>
     marks.some(
@@ -47,6 +48,7 @@ function captionOf(
     .sort((a, b) => distance(a) - distance(b))
     .reduce(
       (caption, line) =>
+        gapAlongText(line, caption) < 0 &&
         gapBetween(line, caption) < 1.2 * lineHeightOf(mark) &&
         !isNearerToAnother(line, caption) &&
         !coversAnother(union(caption, line), mark, marks)
