@@ -1,0 +1,117 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {type ReactElement, useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import type {Catalog} from '../../../models/catalog';
+import type {RootRoutes} from '../../../models/navigation';
+import {type Spread, spreadsOf} from '../../../rules/spreads';
+import {IconButton} from '../../components/Button';
+import {Pager} from '../../components/media/Pager';
+import {Screen} from '../../components/shell/Screen';
+import {selectIsBuyerView} from '../../features/orders/buyer-view';
+import {selectIsManager} from '../../features/session/session.selectors';
+import {useLayout} from '../../hooks/useLayout';
+import {useAppSelector, useRecord} from '../../hooks/useStore';
+import {CurrentOrderPill} from '../order-editor/components/CurrentOrderPill';
+import {DraftSwitcher} from '../order-editor/components/DraftSwitcher';
+import {SendSheet} from '../sharing/components/SendSheet';
+import {CatalogGone} from './components/CatalogGone';
+import {FullScreen} from './components/FullScreen';
+import {PageBar} from './components/PageBar';
+import {SpreadView} from './components/SpreadView';
+import {usePageShapes} from './hooks/usePageShapes';
+
+// The address follows only once leafing has stopped, since Safari limits how often it may change.
+const SETTLE_MS = 400;
+
+type ViewerProps = NativeStackScreenProps<RootRoutes, 'Catalog'>;
+
+function Viewer({
+  catalog,
+  route,
+  navigation,
+}: ViewerProps & {catalog: Catalog}): ReactElement {
+  const {t} = useTranslation();
+  const {width, height} = useWindowDimensions();
+  const {isCompact} = useLayout();
+  const maySend = !useAppSelector(selectIsBuyerView);
+  const {id, title, pages} = catalog;
+  const [wanted, setWanted] = useState(
+    (Math.floor(Number(route.params.page)) || 1) - 1,
+  );
+  const [isFullScreen, setFullScreen] = useState(false);
+  const [isSending, setSending] = useState(false);
+  const [shapes, onMeasured] = usePageShapes(pages);
+  const isLandscape = width > height;
+  const spreads = useMemo(
+    () => spreadsOf(shapes, isLandscape),
+    [shapes, isLandscape],
+  );
+  const pageIndex = Math.min(Math.max(wanted, 0), pages.length - 1);
+  const spreadIndex = spreads.findIndex(spread => spread.includes(pageIndex));
+  const spreadAt = (index: number): Spread => spreads[index] ?? [0];
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => navigation.setParams({page: String(pageIndex + 1)}),
+      SETTLE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [navigation, pageIndex]);
+
+  const pager = (
+    <Pager
+      label={title}
+      takesFocus
+      count={spreads.length}
+      index={spreadIndex}
+      onIndexChange={index => setWanted(spreadAt(index)[0])}
+      renderPage={index => (
+        <SpreadView
+          spread={spreadAt(index)}
+          pages={pages}
+          shapes={shapes}
+          onMeasured={onMeasured}
+        />
+      )}
+    />
+  );
+  if (isFullScreen) {
+    return (
+      <FullScreen onLeave={() => setFullScreen(false)}>{pager}</FullScreen>
+    );
+  }
+  const send = {
+    label: t('catalogs.send'),
+    icon: 'send-outline',
+    onPress: () => setSending(true),
+  } as const;
+  return (
+    <Screen title={title} menu={maySend ? [send] : []}>
+      <DraftSwitcher />
+      <View className="flex-1 py-2">{pager}</View>
+      <PageBar pages={pages} open={spreadAt(spreadIndex)} onChoose={setWanted}>
+        {maySend && !isCompact && <IconButton {...send} />}
+        <IconButton
+          label={t('catalogs.fullScreen')}
+          icon="fullscreen"
+          onPress={() => setFullScreen(true)}
+        />
+        <CurrentOrderPill />
+      </PageBar>
+      {isSending && (
+        <SendSheet catalogId={id} onClose={() => setSending(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function CatalogViewerScreen(props: ViewerProps): ReactElement {
+  const catalog = useRecord('catalogs', props.route.params.catalogId);
+  const isManager = useAppSelector(selectIsManager);
+  return catalog?.pages.length && (catalog.active || isManager) ? (
+    <Viewer key={catalog.id} catalog={catalog} {...props} />
+  ) : (
+    <CatalogGone />
+  );
+}
