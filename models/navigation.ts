@@ -9,6 +9,8 @@ type RecordRoutes = {
 
 export type HomeRoutes = {Home: undefined};
 
+export type CatalogRoutes = {CatalogList: undefined};
+
 export type ProductRoutes = Pick<RecordRoutes, 'Product'> & {
   ProductList: undefined;
 };
@@ -25,6 +27,7 @@ export type OrderRoutes = {
 
 export type TabRoutes = {
   HomeTab: NavigatorScreenParams<HomeRoutes> | undefined;
+  CatalogsTab: NavigatorScreenParams<CatalogRoutes> | undefined;
   ProductsTab: NavigatorScreenParams<ProductRoutes> | undefined;
   CustomersTab: NavigatorScreenParams<CustomerRoutes> | undefined;
   OrdersTab: NavigatorScreenParams<OrderRoutes> | undefined;
@@ -34,6 +37,9 @@ export type RootRoutes = RecordRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** The editor for a draft, and a read-only view of anything later. */
   Order: {orderId: string};
+  Catalogs: undefined;
+  /** `page` counts from 1. */
+  Catalog: {catalogId: string; page?: string};
   Admin: NavigatorScreenParams<AdminRoutes> | undefined;
   Promotions: undefined;
   Settings: undefined;

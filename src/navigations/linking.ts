@@ -4,6 +4,7 @@ import {ADMIN_PATHS} from './admin.routes';
 
 const TAB_PATHS = {
   HomeTab: {path: 'home', screens: {Home: ''}},
+  CatalogsTab: {path: 'catalogs', screens: {CatalogList: ''}},
   ProductsTab: {
     path: 'products',
     initialRouteName: 'ProductList',
@@ -20,6 +21,8 @@ const TAB_PATHS = {
 const ROOT_PATHS = {
   Tabs: {screens: TAB_PATHS},
   Order: 'order/:orderId',
+  Catalogs: 'choose-catalog',
+  Catalog: 'catalog/:catalogId',
   Product: 'product/:productId',
   Customer: 'customer/:customerId',
   Admin: ADMIN_PATHS,

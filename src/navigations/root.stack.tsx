@@ -1,6 +1,8 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import type {RootRoutes} from '../../models/navigation';
+import {CatalogListScreen} from '../screens/catalogs/catalog-list.screen';
+import {CatalogViewerScreen} from '../screens/catalogs/catalog-viewer.screen';
 import {CustomerDetailScreen} from '../screens/customers/customer-detail.screen';
 import {OrderScreen} from '../screens/orders/order.screen';
 import {ProductDetailScreen} from '../screens/products/product-detail.screen';
@@ -17,6 +19,8 @@ export const MainStack = (): ReactElement => (
   <Stack.Navigator {...STACK_DEFAULTS}>
     <Stack.Screen name="Tabs" component={Tabs} />
     <Stack.Screen name="Order" component={OrderScreen} />
+    <Stack.Screen name="Catalogs" component={CatalogListScreen} />
+    <Stack.Screen name="Catalog" component={CatalogViewerScreen} />
     <Stack.Screen name="Product" component={ProductDetailScreen} />
     <Stack.Screen name="Customer" component={CustomerDetailScreen} />
     <Stack.Screen name="Admin" component={AdminArea} />

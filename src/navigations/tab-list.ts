@@ -2,6 +2,7 @@ import type {ParseKeys} from 'i18next';
 import type {ComponentType} from 'react';
 import type {TabRoutes} from '../../models/navigation';
 import type {IconName} from '../components/Icon';
+import {CatalogsArea} from './catalogs.stack';
 import {CustomersArea} from './customers.stack';
 import {HomeArea} from './home.stack';
 import {OrdersArea} from './orders.stack';
@@ -21,6 +22,12 @@ export const TAB_LIST: readonly TabEntry[] = [
     title: 'home.title',
     icon: 'view-dashboard-outline',
     Area: HomeArea,
+  },
+  {
+    name: 'CatalogsTab',
+    title: 'catalogs.title',
+    icon: 'book-open-page-variant-outline',
+    Area: CatalogsArea,
   },
   {
     name: 'ProductsTab',
