@@ -1,5 +1,18 @@
 const ignored = ['/node_modules/', '<rootDir>/dist/', '<rootDir>/bench/peers/'];
 
+// Jest has to compile packages that ship only as ES modules or as source. Each is the start of a name.
+const ES_MODULES = [
+  'uuid|content-disposition|cookie|@fastify/cookie',
+  'fontkit|restructure|dfa|unicode-|fflate',
+  'file-type|strtok3|token-types|@tokenizer|@borewit|uint8array-extras',
+  'iconv-lite|archiver-node|is-stream|zip-stream|compress-commons|crc32-stream|supercluster|kdbush',
+];
+const REACT_NATIVE_SOURCES = [
+  '@?react-native|@react-navigation|standard-navigation|@?expo|nativewind',
+  '@reduxjs|immer|react-redux',
+];
+const allBut = packages => [`/node_modules/(?!${packages.join('|')})`];
+
 /** Rules, the server and the offline core: plain TypeScript on Node. */
 const node = {
   displayName: 'node',
@@ -10,10 +23,7 @@ const node = {
   transform: {
     '\\.m?[jt]s$': ['@swc/jest', {jsc: {target: 'es2022'}}],
   },
-  // Jest cannot load packages that ship only as ES modules without this.
-  transformIgnorePatterns: [
-    '/node_modules/(?!(uuid|fontkit|restructure|dfa|unicode-properties|unicode-trie|content-disposition|cookie|@fastify/cookie|file-type|strtok3|token-types|@tokenizer|@borewit|uint8array-extras)/)',
-  ],
+  transformIgnorePatterns: allBut(ES_MODULES),
 };
 
 /** Screens and native adapters, with React Native's mocks for one platform. */
@@ -29,7 +39,7 @@ const native = platform => ({
     '<rootDir>/dev/testing/native-setup.js',
   ],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@reduxjs|immer|nativewind|react-redux|standard-navigation|fontkit|restructure|dfa|unicode-|fflate|uuid))',
+    ...allBut([...ES_MODULES, ...REACT_NATIVE_SOURCES]),
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

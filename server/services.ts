@@ -34,8 +34,8 @@ export async function openServices(
   clock: Clock,
 ): Promise<Services> {
   const database = await openDatabase(settings.DATABASE_URL);
-  await noticeRestore(database, clock());
   const [geocode] = await Promise.all([openGeocoder(), migrate(database)]);
+  await noticeRestore(database, clock());
   return {
     database,
     settings,
