@@ -9,6 +9,7 @@ import {media} from './media';
 import {editor, orders, problems} from './orders';
 import {products, quantity} from './products';
 import {repPromotions, sharing} from './sharing';
+import {sheets} from './spreadsheets';
 import {entities, sync} from './sync';
 import {validation} from './validation';
 
@@ -32,6 +33,7 @@ export const en = {
   repPromotions,
   settings,
   sharing,
+  sheets,
   shell,
   signIn,
   sync,
