@@ -1,6 +1,10 @@
+import path from 'node:path';
 import sharp, {type Sharp} from 'sharp';
 import type {Media} from '../../models/media';
 import type {Answer, ApiClient} from './api-client';
+
+/** Five seconds, in a format that every Chromium plays. */
+export const SAMPLE_VIDEO = path.join(__dirname, '../demo/teapot.webm');
 
 /** One colour, to be written in any format. */
 export const plainImage = (
