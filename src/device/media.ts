@@ -1,3 +1,5 @@
+import type {View} from 'react-native';
+
 export interface ReplyHead {
   status: number;
   /** In lower case. */
@@ -41,3 +43,10 @@ export interface VideoViewProps {
   source: MediaSource;
   onError: () => void;
 }
+
+/** Reports a mouse's wheel, or a trackpad's pinch, over a view. In a page that scrolls, the plain wheel is left to that. */
+export type WatchWheel = (
+  view: View,
+  isInScroll: boolean,
+  onZoom: (factor: number, at: {x: number; y: number}) => void,
+) => () => void;

@@ -14,6 +14,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import type {Dimensions} from '../../../models/media';
+import {useDevice} from '../../context/device.context';
 import {DragGuardContext} from './drag-guard';
 import {GLIDE} from './Pager';
 import {useHeldSwipe, usePageSetting} from './pager.context';
@@ -38,6 +39,8 @@ interface ZoomProps {
 /** Fills its parent. Zooms by pinch, double tap or wheel, and then follows a drag. */
 export function Zoom({aspectRatio, children}: ZoomProps): ReactElement {
   const {isCurrent, isInScroll} = usePageSetting();
+  const {watchWheel} = useDevice();
+  const element = useRef<View>(null);
   const guard = useContext(DragGuardContext);
   const [frame, setFrame] = useState<Dimensions>({width: 0, height: 0});
   const [isZoomed, setZoomed] = useState(false);
@@ -69,6 +72,12 @@ export function Zoom({aspectRatio, children}: ZoomProps): ReactElement {
     const {scale, x, y} = view.current;
     moveTo({scale, x: x + right, y: y + down}, pace);
   }
+
+  useEffect(() =>
+    element.current
+      ? watchWheel?.(element.current, isInScroll, zoomBy)
+      : undefined,
+  );
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
@@ -105,6 +114,7 @@ export function Zoom({aspectRatio, children}: ZoomProps): ReactElement {
       gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}
       touchAction={isInScroll && !isZoomed ? 'pan-y' : 'none'}>
       <View
+        ref={element}
         collapsable={false}
         onLayout={({nativeEvent: {layout}}) =>
           layout.width > 0 && setFrame(layout)

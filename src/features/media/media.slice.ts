@@ -30,8 +30,34 @@ export const mediaSlice = createSlice({
 export const {mediaCounted} = mediaSlice.actions;
 export const {selectMediaStatus} = mediaSlice.selectors;
 
-export const selectWaitsForWifi = ({settings, sync}: RootState): boolean =>
+const selectWaitsForWifi = ({settings, sync}: RootState): boolean =>
   settings.isWifiOnly && !sync.network.isWifi;
 
 export const selectMayFetchMedia = (state: RootState): boolean =>
   selectIsOnline(state) && !selectWaitsForWifi(state);
+
+export type MediaStage =
+  | 'none'
+  | 'complete'
+  | 'downloading'
+  | 'diskFull'
+  | 'offline'
+  | 'noWifi'
+  | 'failed';
+
+/** Whether everything is on the device, or else why not. */
+export function selectMediaStage(state: RootState): MediaStage | undefined {
+  const status = selectMediaStatus(state);
+  if (!status) {
+    return undefined;
+  }
+  const stages: [MediaStage, boolean][] = [
+    ['none', status.total === 0],
+    ['complete', status.done === status.total],
+    ['offline', !selectIsOnline(state)],
+    ['noWifi', selectWaitsForWifi(state)],
+    ['downloading', status.isDownloading],
+    ['diskFull', status.isDiskFull],
+  ];
+  return stages.find(([, holds]) => holds)?.[0] ?? 'failed';
+}

@@ -1,3 +1,4 @@
+import {LIMITS} from '../../../models/limits';
 import type {Media, MediaKind} from '../../../models/media';
 import {MEGABYTE, megabytesAllowed} from '../../../rules/media';
 import type {AppThunk} from '../../../store';
@@ -7,7 +8,8 @@ import {i18n} from '../../locales';
 import {RuleError} from '../../services/failure';
 import {type Upload, uploadFile} from '../../services/upload.service';
 import {fileNameOf, serverPathOf} from '../../sync/media/file-names';
-import {selectCompany} from '../records/records.selectors';
+import {selectCompany, selectRecord} from '../records/records.selectors';
+import {saveRecord} from '../records/records.thunks';
 import {selectMayFetchMedia} from './media.slice';
 
 export interface MediaUpload extends Pick<
@@ -28,6 +30,32 @@ export const uploadMedia =
     return JSON.parse(
       await dispatch(uploadFile({...upload, path: `/media?kind=${kind}`})),
     );
+  };
+
+export function withImage(urls: readonly string[], url: string): string[] {
+  const limit = LIMITS.productImages;
+  if (urls.length >= limit) {
+    throw new RuleError(i18n.t('media.tooMany', {limit}));
+  }
+  return [...urls, url];
+}
+
+export const addProductImage =
+  (
+    productId: string,
+    url: string,
+    others: 'keep' | 'replace',
+  ): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const product = selectRecord(getState(), 'products', productId);
+    if (!product) {
+      throw new RuleError(i18n.t('products.goneTitle'));
+    }
+    const imageUrls = withImage(
+      others === 'keep' ? product.imageUrls : [],
+      url,
+    );
+    await dispatch(saveRecord('products', {...product, imageUrls}));
   };
 
 /** The company's logo as PNG or JPEG, for a document, which does without one that is not to be had. */

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {type CSSTransitionProperties} from 'react-native-reanimated';
@@ -10,28 +10,49 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {BareScreen} from '../../components/shell/BareScreen';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../context/theme.context';
-import {syncRequested} from '../../features/sync/sync.slice';
+import {
+  selectMediaStage,
+  selectMediaStatus,
+} from '../../features/media/media.slice';
+import {type Progress, syncRequested} from '../../features/sync/sync.slice';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {wordFailure} from '../../utils/wording';
 import {SignOutButton} from '../settings/components/SignOutButton';
 import {ProgressLine} from './components/ProgressLine';
+
+const DATA_SHARE = 0.75;
+
+const shareOf = ({done, total}: Progress): number => done / Math.max(total, 1);
 
 const RISE: CSSTransitionProperties = {
   transitionProperty: 'height',
   transitionDuration: 300,
 };
 
-export function FirstSyncScreen(): ReactElement {
+/** Counts the data in, then the media, which nobody has to wait for. */
+export function FirstSyncScreen({onDone}: {onDone: () => void}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const dispatch = useAppDispatch();
   const {progress, failure, isRunning} = useAppSelector(state => state.sync);
+  const hasBook = useAppSelector(state => state.book.isComplete);
+  const media = useAppSelector(selectMediaStatus);
+  const stage = useAppSelector(selectMediaStage) ?? 'downloading';
+  const isOver = hasBook && (stage !== 'downloading' || failure !== undefined);
+  useEffect(() => {
+    if (isOver) {
+      onDone();
+    }
+  }, [isOver, onDone]);
+
   const lines = ENTITIES.flatMap(entity =>
     progress?.[entity].total ? [{entity, ...progress[entity]}] : [],
   );
   const sum = (part: 'done' | 'total'): number =>
     lines.reduce((all, line) => all + line[part], 0);
-  const share = sum('done') / Math.max(sum('total'), 1);
+  const share =
+    shareOf({done: sum('done'), total: sum('total')}) * DATA_SHARE +
+    (media ? shareOf(media) * (1 - DATA_SHARE) : 0);
   const percent = Math.floor(share * 100);
   const accent = failure ? 'danger' : 'primary';
   const fill = {
@@ -68,7 +89,18 @@ export function FirstSyncScreen(): ReactElement {
               {...counts}
             />
           ))}
+          {media && media.total > 0 && (
+            <ProgressLine label={t('media.title')} {...media} />
+          )}
         </View>
+        {hasBook && media?.isDownloading && (
+          <>
+            <Button label={t('media.startSelling')} onPress={onDone} />
+            <Text variant="small" tone="muted" className="text-center">
+              {t('media.startSellingHint')}
+            </Text>
+          </>
+        )}
         {failure && (
           <>
             <Text tone="muted" className="text-center">
