@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {MenuProvider} from 'react-native-popup-menu';
@@ -30,10 +30,15 @@ function SignedIn(): ReactElement {
   const dispatch = useAppDispatch();
   const hasBook = useAppSelector(state => state.book.isComplete);
   useEffect(() => dispatch(keepFiguresFresh()), [dispatch]);
+  const [hasStarted, setStarted] = useState(hasBook);
   useEffect(() => dispatch(keepInSync()), [dispatch]);
   useSyncAnnouncements();
   useSharingAnnouncements();
-  return hasBook ? <AppNavigator /> : <FirstSyncScreen />;
+  return hasBook && hasStarted ? (
+    <AppNavigator />
+  ) : (
+    <FirstSyncScreen onDone={() => setStarted(true)} />
+  );
 }
 
 function SignInGate(): ReactElement {

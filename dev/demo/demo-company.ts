@@ -10,6 +10,7 @@ import {Random} from '../random';
 import {demoCustomers} from './demo-customers';
 import {demoOffers} from './demo-offers';
 import {addDemoOrders} from './demo-orders';
+import {storeDemoPictures} from './demo-pictures';
 import {demoProducts} from './demo-products';
 import {DEMO_LOGINS, DEMO_PASSWORD, type DemoPerson} from './logins';
 
@@ -67,7 +68,8 @@ export const loadDemoCompany = (services: Services): Promise<void> =>
     }
     const random = new Random(1);
     const updatedAt = workspace.now;
-    await workspace.put('company', {...COMPANY, updatedAt});
+    const {logoUrl, bySku} = await storeDemoPictures(services);
+    await workspace.put('company', {...COMPANY, logoUrl, updatedAt});
     const today = await workspace.today();
     const range = demoProducts(random, updatedAt);
     const trade = demoCustomers(
@@ -84,7 +86,11 @@ export const loadDemoCompany = (services: Services): Promise<void> =>
 
     await putAll(workspace, 'paymentTerms', trade.paymentTerms);
     await putAll(workspace, 'productLines', range.productLines);
-    await putAll(workspace, 'products', range.products);
+    await putAll(
+      workspace,
+      'products',
+      range.products.map(product => ({...product, ...bySku.get(product.sku)})),
+    );
     for (const customer of trade.customers) {
       await saveCustomer(workspace, customer);
     }

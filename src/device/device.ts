@@ -2,7 +2,7 @@ import type {ComponentType} from 'react';
 import type {CoreDevice} from './core-device';
 import type {FilePicker, ShareSheet} from './exchange';
 import type {Printing} from './printing';
-import type {VideoViewProps} from './media';
+import type {VideoViewProps, WatchWheel} from './media';
 
 export interface Notifications {
   /** Asks at most once. */
@@ -29,6 +29,7 @@ export interface Device extends CoreDevice {
   printing: Printing;
   DateInput: ComponentType<DateInputProps>;
   VideoView: ComponentType<VideoViewProps>;
+  watchWheel?: WatchWheel;
   findOfflineGaps(): Promise<OfflineGap[]>;
   /** The schemes that a typed server address may have. */
   serverSchemes: readonly ('https' | 'http')[];

@@ -10,6 +10,7 @@ import type {RootRoutes} from '../../models/navigation';
 import {Divider} from '../components/Card';
 import {type IconName, IconTile} from '../components/Icon';
 import {Logo} from '../components/Logo';
+import {CompanyLogo} from '../components/media/CompanyLogo';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {useTheme} from '../context/theme.context';
@@ -31,9 +32,15 @@ function DrawerHead(): ReactElement {
   return (
     <View
       style={[styles.head, {paddingTop, backgroundColor: colors.primaryFill}]}>
-      <View style={[styles.ring, {borderColor: colors.onFill}]}>
-        <Logo size={76} isRound />
-      </View>
+      {company.logoUrl ? (
+        <View className="pb-2">
+          <CompanyLogo url={company.logoUrl} />
+        </View>
+      ) : (
+        <View style={[styles.ring, {borderColor: colors.onFill}]}>
+          <Logo size={76} isRound />
+        </View>
+      )}
       <Text
         variant="title"
         tone="onFill"

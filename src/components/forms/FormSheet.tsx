@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useReducer} from 'react';
 import {type FieldValues, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,6 +7,7 @@ import type {SchemaForm} from '../../hooks/useSchemaForm';
 import {Button} from '../Button';
 import {Notice} from '../Notice';
 import {Sheet} from '../Sheet';
+import {BusyFieldsContext} from './held-save';
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
@@ -26,10 +27,14 @@ export function FormSheet<Values extends FieldValues>(
   const {t} = useTranslation();
   const {confirm} = useOverlays();
   const {isDirty, isSubmitting} = useFormState({control: form.control});
+  const [busyFields, countBusy] = useReducer(
+    (count: number, change: number) => count + change,
+    0,
+  );
 
   async function leave(): Promise<void> {
     const mayLeave =
-      !isDirty ||
+      (!isDirty && busyFields === 0) ||
       (await confirm({
         title: t('common.discardTitle'),
         message: t('common.discardMessage'),
@@ -51,6 +56,7 @@ export function FormSheet<Values extends FieldValues>(
           label={saveLabel ?? t('common.save')}
           grow
           isBusy={isSubmitting}
+          disabled={busyFields > 0}
           onPress={form.submit}
         />
       </View>
@@ -58,7 +64,7 @@ export function FormSheet<Values extends FieldValues>(
   );
   return (
     <Sheet title={title} onClose={leave} footer={footer}>
-      {children}
+      <BusyFieldsContext value={countBusy}>{children}</BusyFieldsContext>
     </Sheet>
   );
 }

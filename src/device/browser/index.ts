@@ -10,6 +10,7 @@ import {printing} from './printing';
 import {secureStore} from './secure-store';
 import {shareSheet} from './share-sheet';
 import {VideoView} from './VideoView';
+import {watchWheel} from './wheel';
 
 export const browserDevice: Device = {
   ...commonParts,
@@ -25,5 +26,6 @@ export const browserDevice: Device = {
   printing,
   DateInput,
   VideoView,
+  watchWheel,
   findOfflineGaps,
 };

@@ -17,6 +17,7 @@ import {
   selectWaitingCount,
 } from '../../features/sync/queue.selectors';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
+import {MediaSettings} from '../media/components/MediaSettings';
 import {LastSyncRow, SyncTrouble} from '../sync/components/SyncStatus';
 import {OfflineReadiness} from './components/OfflineReadiness';
 import {PasswordSheet} from './components/PasswordSheet';
@@ -59,6 +60,8 @@ export function PreferencesScreen(): ReactElement {
             <OfflineReadiness />
           </RowGroup>
         </Section>
+
+        <MediaSettings />
 
         <Section title={t('settings.appearance')}>
           <Segments
