@@ -95,8 +95,8 @@ test('a SKU is found when it is set in several runs, spaced out, broken over two
       page.drawText('101', {x: 68, y: 700, size: 12});
     },
     page =>
-      [...'KT-102'].forEach((letter, at) =>
-        page.drawText(letter, {x: 50 + at * 9.5, y: 700}),
+      [50, 60.3, 70, 76.7, 85.8, 94.9].forEach((x, at) =>
+        page.drawText('KT-102'[at], {x, y: 700}),
       ),
     page =>
       page.drawText('Ask for the teapot, KT-\n103, by name', {x: 50, y: 700}),
@@ -250,7 +250,7 @@ test('a lone SKU is big enough for a finger, and the rows of a price list never 
 test('a hotspot keeps to its column when a neighbour’s price stands beside its SKU', async () => {
   const [spots] = await hotspotsOf((page, photo) => {
     productGrid('Not sold', 'KT-102')(page, photo);
-    page.drawText('now at only $12.00', {x: 218, y: 526});
+    page.drawText('now at only $12.00', {x: 215, y: 526});
   });
   expect(spots).toMatchObject([{sku: 'KT-102', x: expect.closeTo(0.53, 1)}]);
 });

@@ -87,6 +87,7 @@ export const importPages =
       http
         .json<PdfPagesReply>({
           path: '/catalogs/pdf-pages',
+          method: 'POST',
           body,
           signal,
           timeoutMs: 3 * PDF_LIMITS.secondsPerPage * 1000,
