@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import sharp, {type Sharp} from 'sharp';
 import type {Media} from '../../models/media';
@@ -29,3 +30,6 @@ export const addPicture = async (
   image: Sharp = plainImage(),
 ): Promise<string> =>
   (await postMedia(manager, await image.jpeg().toBuffer())).body.url;
+
+export const addVideo = async (manager: ApiClient): Promise<string> =>
+  (await postMedia(manager, await readFile(SAMPLE_VIDEO))).body.url;
