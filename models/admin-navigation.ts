@@ -19,7 +19,6 @@ type SheetKind = 'products' | 'prices' | 'stock' | 'customers' | 'orders';
 export type AdminRoutes = {
   /** `chosenId` is the record that is open in the section. */
   Console: {section?: SectionName; chosenId?: string} | undefined;
-  DeskOrder: {orderId: string};
   Import: {kind: SheetKind};
   Export: {kind: SheetKind};
   CatalogEditor: {catalogId: string};

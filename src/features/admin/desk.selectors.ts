@@ -1,4 +1,6 @@
 import type {Order} from '../../../models/order';
+import {isServerOwned} from '../../../rules/order-status';
+import {selectOrdersNewestFirst} from '../orders/orders.selectors';
 import {createBookSelector, selectAll} from '../records/records.selectors';
 
 export const isUndecided = (order: Order): boolean =>
@@ -7,4 +9,15 @@ export const isUndecided = (order: Order): boolean =>
 export const selectUndecidedCount = createBookSelector(
   [selectAll.orders],
   orders => orders.filter(isUndecided).length,
+);
+
+/** All that was submitted: what waits, from the longest waiting on, then the rest from the newest back. */
+export const selectDeskOrders = createBookSelector(
+  [selectOrdersNewestFirst],
+  orders => [
+    ...orders.filter(isUndecided).reverse(),
+    ...orders.filter(
+      order => isServerOwned(order.status) && !isUndecided(order),
+    ),
+  ],
 );

@@ -4,10 +4,8 @@ export const business = {
     about: 'Reps and managers, and their passwords',
     search: 'Search name or email',
     add: 'New person',
-    edit: 'Edit person',
     added: '{{name}} can now sign in',
     addedDetail: 'Give them the address {{address}} and their password.',
-    emptyTitle: 'No people yet',
     email: 'Email',
     role: 'Role',
     roleHint:
@@ -30,7 +28,8 @@ export const business = {
     reactivate: 'Reactivate',
     reactivateDetail: 'Lets them sign in again.',
     handOver: 'Hand over customers',
-    holdings: '{{customers}} and {{orders}}',
+    heldBy: '{{name}}’s {{held}}',
+    staysActive: 'Stays active',
     lastManager:
       'The last manager cannot be removed. Make someone else a manager first.',
   },
@@ -51,7 +50,7 @@ export const business = {
   company: {
     title: 'Company',
     about: 'Name, address, currency, time zone and order numbers',
-    edit: 'Edit company details',
+    details: 'Company details',
     name: 'Company name',
     address: 'Address',
     currency: 'Currency',
@@ -60,6 +59,5 @@ export const business = {
     timeZoneHint: 'It decides an order’s date, and when a promotion ends.',
     orderPrefix: 'Order number prefix',
     orderPrefixHint: 'New orders get numbers like {{example}}.',
-    orderNumbers: 'Order numbers',
   },
 };

@@ -3,6 +3,7 @@ export const range = {
     title: 'Product lines',
     about: 'Brands or ranges, and their order minimums',
     search: 'Search product lines',
+    all: 'All lines',
     add: 'New product line',
     edit: 'Edit product line',
     emptyMessage:
@@ -20,7 +21,6 @@ export const range = {
     about: 'Names, codes, prices and pictures',
     add: 'New product',
     edit: 'Edit product',
-    import: 'Import products',
     emptyMessage:
       'Import the spreadsheet that you already have, or add them one by one.',
     product: 'Product',
@@ -30,6 +30,7 @@ export const range = {
     price: 'Price',
     basePrice: 'Base price',
     casePack: 'Case pack',
+    casePackShort: 'Case',
     casePackHint: 'Quantities round up to a multiple of this.',
     stock: 'Stock',
     description: 'Description',
@@ -42,7 +43,6 @@ export const range = {
     search: 'Search product, SKU or customer',
     add: 'New price tier',
     edit: 'Edit price tier',
-    import: 'Import prices',
     emptyTitle: 'No price tiers yet',
     emptyMessage:
       'A tier sets a unit price from a quantity up, for everyone or for one customer. Without one, the base price applies.',
@@ -60,13 +60,12 @@ export const range = {
   inventory: {
     title: 'Inventory',
     about: 'Stock on hand, edited in a table',
-    import: 'Import stock',
     emptyMessage:
       'Add or import your products first. Their stock is then counted here.',
     low: 'Low stock',
     out: 'Out of stock',
     stockOf: 'Stock of {{name}}',
-    notTaken: '“{{typed}}” was not taken for {{name}}',
+    notChanged: 'The stock of {{name}} was not changed',
   },
   promotions: {
     title: 'Promotions',
@@ -78,13 +77,16 @@ export const range = {
     emptyMessage:
       'Take a percentage off some products for a show or a season. Orders get it by themselves.',
     percentOff: 'Discount',
+    percentOffShort: 'Off',
     days: 'Days',
     dayRange: '{{first}} – {{last}}',
     startsAt: 'First day',
     endsAt: 'Last day',
     everyCustomer: 'Every customer',
     activeHint: 'An inactive promotion applies to no order, whatever its days.',
-    phases: {running: 'Running', upcoming: 'Upcoming', ended: 'Ended'},
+    running: 'Running',
+    upcoming: 'Upcoming',
+    ended: 'Ended',
   },
   catalogs: {
     title: 'Catalogs',

@@ -2,26 +2,18 @@ export const selling = {
   desk: {
     title: 'Order desk',
     about: 'Accept, reject, assign and export orders',
-    trays: {
-      undecided: 'To decide',
-      accepted: 'Accepted',
-      rejected: 'Rejected',
-      quotes: 'Quotes',
-      recovered: 'Recovered',
-      all: 'All',
-    },
-    emptyTitle: 'No orders yet',
-    emptyMessage:
+    undecided: 'To decide',
+    recovered: 'Recovered',
+    next: 'Next order',
+    clearMessage:
       'Orders arrive here as soon as your reps submit and sync them.',
     clearTitle: 'Nothing to decide',
     chooseMessage: 'Read it here, then accept it, reject it or assign it.',
     accept: 'Accept',
-    acceptTitle_one: 'Accept {{label}}?',
-    acceptTitle_other: 'Accept {{count, number}} orders?',
+    acceptTitle: 'Accept {{what}}?',
     acceptMessage:
       'The total is {{total}}. An accepted order can still be rejected.',
-    accepted_one: '{{label}} accepted',
-    accepted_other: '{{count, number}} orders accepted',
+    accepted: '{{what}} accepted',
     reject: 'Reject',
     rejectTitle: 'Reject {{label}}',
     reason: 'Reason',
@@ -34,7 +26,6 @@ export const selling = {
   customers: {
     title: 'Customers',
     about: 'Add them, and assign them to reps',
-    import: 'Import customers',
     emptyMessage:
       'Import the list that you already have, or add them one by one.',
   },

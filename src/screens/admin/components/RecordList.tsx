@@ -1,12 +1,7 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useDeferredValue,
-  useMemo,
-  useState,
-} from 'react';
+import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {AdminRoutes} from '../../../../models/admin-navigation';
 import type {Entity} from '../../../../models/entities';
 import {ActionButton} from '../../../components/ActionButton';
 import {type Action, Button} from '../../../components/Button';
@@ -15,43 +10,50 @@ import {
   type EmptyStateProps,
   NoMatches,
 } from '../../../components/EmptyState';
-import {SearchField} from '../../../components/SearchField';
 import {Table} from '../../../components/Table';
 import {Text} from '../../../components/Text';
 import {useLayout} from '../../../hooks/useLayout';
+import {useAdminNavigation} from '../../../navigations/admin.routes';
 import type {RecordColumn} from '../columns';
+import {type FinderOptions, useFinder} from '../hooks/useFinder';
 import {RefusedChanges} from './RefusedChanges';
 
-interface RecordListProps<Item> {
+interface RecordListProps<Item> extends FinderOptions<Item> {
   entity: Entity;
-  items: readonly Item[];
-  /** Keep it, and `columns`, the same between renders. It also applies the `filters`. */
-  search: (items: readonly Item[], query: string) => readonly Item[];
-  searchLabel: string;
-  filters?: ReactNode;
   columns: readonly RecordColumn<Item>[];
   onPressRow?: (item: Item) => void;
-  /** The ways to add records. They are also offered by the empty list. */
-  actions: readonly [Action, ...Action[]];
+  renderControl?: (item: Item | undefined, found: readonly Item[]) => ReactNode;
+  add: Action;
+  /** The spreadsheet that these records are imported from and exported to. */
+  sheetKind?: AdminRoutes['Import']['kind'];
+  /** Takes the place of the count and the action button. */
+  foot?: ReactNode;
   empty: Omit<EmptyStateProps, 'action'>;
 }
 
-/** A section's records: search, a sortable table, and the button that adds more. */
+/** A section's records: search, a sortable table, and the ways to add, import and export. */
 export function RecordList<Item extends {id: string}>(
   props: RecordListProps<Item>,
 ): ReactElement {
-  const {entity, items, search, columns, actions} = props;
+  const {entity, columns, renderControl, sheetKind: kind, foot} = props;
   const {t} = useTranslation();
+  const navigation = useAdminNavigation();
   const {isCompact} = useLayout();
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
-  const found = useMemo(() => search(items, query), [search, items, query]);
+  const {controls, found, listRef} = useFinder(props);
   const shownColumns = useMemo(
     () => columns.filter(column => !(isCompact && column.isExtra)),
     [columns, isCompact],
   );
+  const actions: [Action, ...Action[]] = [{icon: 'plus', ...props.add}];
+  if (kind) {
+    actions.push({
+      label: t(`admin.import.${kind}`),
+      icon: 'tray-arrow-up',
+      onPress: () => navigation.navigate('Import', {kind}),
+    });
+  }
 
-  if (items.length === 0) {
+  if (props.items.length === 0) {
     return (
       <View className="flex-1 justify-center">
         <View>
@@ -72,31 +74,43 @@ export function RecordList<Item extends {id: string}>(
   return (
     <View className="flex-1">
       <RefusedChanges entity={entity} />
-      <View className="px-4 pb-1 pt-3">
-        <SearchField
-          label={props.searchLabel}
-          value={typed}
-          onChange={setTyped}
-        />
-      </View>
-      {props.filters}
+      {controls}
       <View className="flex-1 px-4 pt-2">
         {found.length > 0 ? (
-          <Table
+          <Table<Item>
+            ref={listRef}
             columns={shownColumns}
             items={found}
             onPressRow={props.onPressRow}
+            renderControl={
+              renderControl && (item => renderControl(item, found))
+            }
           />
         ) : (
           <NoMatches />
         )}
       </View>
       <View style={styles.foot}>
-        <Text variant="smallBold" tone="muted">
-          {t(`admin.counts.${entity}`, {count: found.length})}
-        </Text>
+        {foot || (
+          <>
+            <Text variant="smallBold" tone="muted" className="pl-1">
+              {t(`admin.counts.${entity}`, {count: found.length})}
+            </Text>
+            {kind && (
+              <Button
+                label={t('admin.export')}
+                icon="tray-arrow-down"
+                kind="plain"
+                isSmall
+                onPress={() => navigation.navigate('Export', {kind})}
+              />
+            )}
+          </>
+        )}
       </View>
-      <ActionButton label={t('admin.addOrImport')} actions={actions} />
+      {!foot && (
+        <ActionButton label={t('admin.addOrImport')} actions={actions} />
+      )}
     </View>
   );
 }
@@ -104,9 +118,10 @@ export function RecordList<Item extends {id: string}>(
 const styles = StyleSheet.create({
   // The action button floats at its end, and so never covers a row.
   foot: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
     minHeight: 96,
-    paddingLeft: 20,
-    paddingRight: 96,
+    paddingHorizontal: 16,
   },
 });

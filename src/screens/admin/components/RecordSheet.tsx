@@ -17,18 +17,18 @@ export function RecordSheet<
 >(props: {
   title: string;
   form: RecordForm<E, Values>;
-  /** What the record is called when asking whether to delete it. */
-  name: string | undefined;
+  /** What the record is called when asking whether to delete it. Without one it has no Delete. */
+  name?: string;
   children: ReactNode;
 }): ReactElement {
-  const {title, form, name = '', children} = props;
+  const {title, form, name, children} = props;
   const {entity, record, onClose} = form;
   const {t} = useTranslation();
   const remove = useRemoval(entity);
   const refusal = useAppSelector(
     state => record && selectEntry(state, entity, record.id)?.reason,
   );
-  const deleteButton = record && (
+  const deleteButton = record && name !== undefined && (
     <Button
       label={t('common.delete')}
       icon="trash-can-outline"

@@ -23,7 +23,8 @@ const CLASH_FIELDS: Record<UniqueKey, string> = {
 
 export interface RecordSheetProps<E extends Entity> {
   /** Left out to add one. */
-  record: RecordOf<E> | undefined;
+  record?: RecordOf<E>;
+  onSaved?: (record: RecordOf<E>) => void;
   onClose: () => void;
 }
 
@@ -33,8 +34,7 @@ interface RecordFormOptions<
 > extends RecordSheetProps<E> {
   schema: z.ZodType<Values>;
   /** What a new record starts with. */
-  blank: DefaultValues<Values>;
-  onSaved?: (record: RecordOf<E>) => void;
+  blank?: DefaultValues<Values>;
 }
 
 export interface RecordForm<E extends Entity, Values extends FieldValues>

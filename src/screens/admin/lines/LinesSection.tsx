@@ -64,9 +64,7 @@ export function LinesSection(): ReactElement {
         searchLabel={t('admin.lines.search')}
         columns={useColumns()}
         onPressRow={chosen.open}
-        actions={[
-          {label: t('admin.lines.add'), icon: 'plus', onPress: chosen.add},
-        ]}
+        add={{label: t('admin.lines.add'), onPress: chosen.add}}
         empty={{
           icon: 'shape-outline',
           title: t('admin.setup.steps.lines'),

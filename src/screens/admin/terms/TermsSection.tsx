@@ -48,9 +48,7 @@ export function TermsSection(): ReactElement {
         searchLabel={t('admin.terms.search')}
         columns={useMemo(() => columnsOf(t), [t])}
         onPressRow={chosen.open}
-        actions={[
-          {label: t('admin.terms.add'), icon: 'plus', onPress: chosen.add},
-        ]}
+        add={{label: t('admin.terms.add'), onPress: chosen.add}}
         empty={{
           icon: 'calendar-clock-outline',
           title: t('admin.terms.emptyTitle'),

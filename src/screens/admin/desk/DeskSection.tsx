@@ -1,0 +1,93 @@
+import {type ReactElement, useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Order} from '../../../../models/order';
+import {EmptyState} from '../../../components/EmptyState';
+import {Panes} from '../../../components/Page';
+import {
+  isUndecided,
+  selectDeskOrders,
+} from '../../../features/admin/desk.selectors';
+import {searchOrders} from '../../../features/orders/orders.selectors';
+import {useAppSelector} from '../../../hooks/useStore';
+import {useAdminNavigation} from '../../../navigations/admin.routes';
+import {useChosen} from '../hooks/useChosen';
+import {type Filter, KEEP_ALL, useFinder} from '../hooks/useFinder';
+import {useByRep} from '../hooks/useGroupings';
+import {useSectionWidth} from '../hooks/useSectionWidth';
+import {DeskList} from './DeskList';
+import {DeskOrder} from './DeskOrder';
+
+const LIST_WIDTH = 410;
+const TWO_PANES = 780;
+
+const TRAYS: readonly Filter<Order>[] = [
+  {label: 'admin.desk.undecided', keeps: isUndecided},
+  {
+    label: 'orders.stages.accepted',
+    keeps: order => order.status === 'accepted',
+  },
+  {
+    label: 'orders.stages.rejected',
+    keeps: order => order.status === 'rejected',
+  },
+  {label: 'orders.quotesOnly', keeps: order => order.type === 'quote'},
+  KEEP_ALL,
+];
+const RECOVERED: Filter<Order> = {
+  label: 'admin.desk.recovered',
+  keeps: order => order.recovered === true,
+};
+
+export function DeskSection(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAdminNavigation();
+  const hasTwoPanes = useSectionWidth() >= TWO_PANES;
+  const orders = useAppSelector(selectDeskOrders);
+  const {record, open} = useChosen('orders');
+  const finder = useFinder({
+    items: orders,
+    search: searchOrders,
+    searchLabel: t('orders.search'),
+    filters: orders.some(RECOVERED.keeps) ? [...TRAYS, RECOVERED] : TRAYS,
+    grouping: useByRep(),
+  });
+  const openOver = useCallback(
+    ({id}: Order) =>
+      navigation.push('Console', {section: 'desk', chosenId: id}),
+    [navigation],
+  );
+
+  const chosen = record && orders.find(({id}) => id === record.id);
+  const next = finder.found.find(isUndecided);
+  const detail = chosen && (
+    <DeskOrder
+      key={chosen.id}
+      order={chosen}
+      onNext={next && (() => open(next))}
+    />
+  );
+  if (!hasTwoPanes) {
+    return (
+      detail ?? (
+        <DeskList finder={finder} chosenId={undefined} onOpen={openOver} />
+      )
+    );
+  }
+  return (
+    <Panes
+      fixed="start"
+      width={LIST_WIDTH}
+      start={<DeskList finder={finder} chosenId={chosen?.id} onOpen={open} />}
+      end={
+        detail ?? (
+          <EmptyState
+            icon="clipboard-text-outline"
+            accent="neutral"
+            title={t('orders.chooseTitle')}
+            message={t('admin.desk.chooseMessage')}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import {type ReactElement, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Product} from '../../../../models/product';
+import {
+  searchProducts,
+  selectProductsByName,
+} from '../../../features/products/products.selectors';
+import {useMoney} from '../../../hooks/useMoney';
+import {useAppSelector} from '../../../hooks/useStore';
+import {formatNumber} from '../../../utils/format';
+import {byDecimal, byNumber, type RecordColumn} from '../columns';
+import {RecordList} from '../components/RecordList';
+import {useChosen} from '../hooks/useChosen';
+import {ACTIVITY_FILTERS} from '../hooks/useFinder';
+import {useByLine} from '../hooks/useGroupings';
+import {productColumns} from './product-columns';
+import {ProductSheet} from './ProductSheet';
+
+export function ProductsSection(): ReactElement {
+  const {t} = useTranslation();
+  const money = useMoney();
+  const chosen = useChosen('products');
+  const byLine = useByLine();
+  const [lastSaved, setLastSaved] = useState<Product>();
+  const onlyLine = byLine.groups.length === 1 ? byLine.groups[0] : undefined;
+  const columns = useMemo(
+    (): RecordColumn<Product>[] => [
+      ...productColumns(t, byLine),
+      {
+        title: t('admin.products.stock'),
+        cell: product => formatNumber(product.stockQty),
+        compare: byNumber(product => product.stockQty),
+        isFigure: true,
+        isExtra: true,
+      },
+      {
+        title: t('admin.products.price'),
+        cell: product => money(product.basePrice),
+        compare: byDecimal(product => product.basePrice),
+        width: 110,
+        isFigure: true,
+      },
+    ],
+    [t, money, byLine],
+  );
+  return (
+    <>
+      <RecordList
+        entity="products"
+        items={useAppSelector(selectProductsByName)}
+        search={searchProducts}
+        searchLabel={t('products.search')}
+        filters={ACTIVITY_FILTERS}
+        grouping={byLine}
+        columns={columns}
+        onPressRow={chosen.open}
+        add={{label: t('admin.products.add'), onPress: chosen.add}}
+        sheetKind="products"
+        empty={{
+          icon: 'tag-multiple-outline',
+          title: t('products.emptyTitle'),
+          message: t('admin.products.emptyMessage'),
+        }}
+      />
+      {chosen.isOpen && (
+        <ProductSheet
+          record={chosen.record}
+          suggestedLineId={lastSaved?.lineId ?? onlyLine?.id}
+          onSaved={setLastSaved}
+          onClose={chosen.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import {promotionTermsSchema} from '../../../../models/promotion';
+
+export const promotionFormSchema = promotionTermsSchema.safeExtend({
+  productIds: promotionTermsSchema.shape.productIds.min(1),
+});
