@@ -1,4 +1,5 @@
-import {type ReactElement, useMemo, useState} from 'react';
+import isEqual from 'fast-deep-equal';
+import {type ReactElement, useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {NEW_RECORD} from '../../../../models/admin-navigation';
@@ -8,7 +9,8 @@ import {
   searchProducts,
   selectProductsByName,
 } from '../../../features/products/products.selectors';
-import {useAppSelector} from '../../../hooks/useStore';
+import {selectRecord} from '../../../features/records/records.selectors';
+import {useAppSelector, useAppStore} from '../../../hooks/useStore';
 import {useAdminNavigation} from '../../../navigations/admin.routes';
 import {byNumber, type RecordColumn} from '../columns';
 import {RecordList} from '../components/RecordList';
@@ -17,49 +19,51 @@ import {useByLine} from '../hooks/useGroupings';
 import {productColumns} from '../products/product-columns';
 import {StockCell} from './StockCell';
 
-const FILTERS: readonly Filter<Product>[] = [
+type Latest = (product: Product) => Product;
+
+/**
+ * A new count does not make a new list, so no row moves from under the cursor.
+ * Sorting and filtering look the latest counts up when they are asked for.
+ */
+const haveSameRows = (shown: readonly Product[], latest: readonly Product[]): boolean =>
+  shown.length === latest.length &&
+  shown.every(
+    (product, index) =>
+      product === latest[index] ||
+      isEqual(product, {...latest[index], stockQty: product.stockQty, updatedAt: product.updatedAt}),
+  );
+
+const filtersOf = (latest: Latest): Filter<Product>[] => [
   KEEP_ALL,
-  {
-    label: 'admin.inventory.low',
-    keeps: product => stockLevel(product) === 'low',
-  },
-  {
-    label: 'admin.inventory.out',
-    keeps: product => stockLevel(product) === 'out',
-  },
+  {label: 'admin.inventory.low', keeps: it => stockLevel(latest(it)) === 'low'},
+  {label: 'admin.inventory.out', keeps: it => stockLevel(latest(it)) === 'out'},
 ];
 
-const stockColumn = (
-  title: string,
-  inputs: Map<string, TextInput | null>,
-): RecordColumn<Product> => ({
-  title,
-  cell: (product, below) => (
-    <StockCell product={product} belowId={below?.id} inputs={inputs} />
-  ),
-  compare: byNumber(product => product.stockQty),
-  width: 132,
-  isFigure: true,
-});
+function stockColumn(title: string, latest: Latest): RecordColumn<Product> {
+  const inputs = new Map<string, TextInput | null>();
+  return {
+    title,
+    cell: (product, below) => <StockCell product={product} belowId={below?.id} inputs={inputs} />,
+    compare: byNumber(product => latest(product).stockQty),
+    width: 132,
+    isFigure: true,
+  };
+}
 
 export function InventorySection(): ReactElement {
   const {t} = useTranslation();
+  const store = useAppStore();
   const navigation = useAdminNavigation();
   const byLine = useByLine();
-  const [inputs] = useState(() => new Map<string, TextInput | null>());
-  // While the cursor is in the table its rows stay put, however it is sorted or filtered.
-  const products = useAppSelector(
-    selectProductsByName,
-    (shown, latest) =>
-      shown === latest ||
-      [...inputs.values()].some(input => input?.isFocused()),
+  const products = useAppSelector(selectProductsByName, haveSameRows);
+  const latest = useCallback<Latest>(
+    product => selectRecord(store.getState(), 'products', product.id) ?? product,
+    [store],
   );
+  const filters = useMemo(() => filtersOf(latest), [latest]);
   const columns = useMemo(
-    () => [
-      ...productColumns(t, byLine),
-      stockColumn(t('admin.products.stock'), inputs),
-    ],
-    [t, byLine, inputs],
+    () => [...productColumns(t, byLine), stockColumn(t('admin.products.stock'), latest)],
+    [t, byLine, latest],
   );
   return (
     <RecordList
@@ -67,7 +71,7 @@ export function InventorySection(): ReactElement {
       items={products}
       search={searchProducts}
       searchLabel={t('products.search')}
-      filters={FILTERS}
+      filters={filters}
       grouping={byLine}
       columns={columns}
       add={{

@@ -31,10 +31,10 @@ export function StockCell({
   const {toast} = useOverlays();
   const attempt = useAttempt();
   const {id, name, stockQty} = useRecord('products', product.id) ?? product;
-  const [typed, setTyped] = useState<string>();
+  const [typed, setTyped] = useState('');
   const [hasFocus, setFocus] = useState(false);
   const reading =
-    typed === undefined
+    typed === ''
       ? undefined
       : typedStockSchema.safeParse(typed, {reportInput: true});
   const issue = reading?.error?.issues[0];
@@ -49,7 +49,7 @@ export function StockCell({
         detail: wordIssue(issue),
       });
     }
-    setTyped(undefined);
+    setTyped('');
   }
 
   // A row that scrolls far away is taken off the screen with no blur.
@@ -65,7 +65,9 @@ export function StockCell({
         inputs.set(id, input);
       }}
       aria-label={t('admin.inventory.stockOf', {name})}
-      value={typed ?? String(stockQty)}
+      // Typing replaces the count. Selecting it on focus would come too late for a quick typist.
+      value={hasFocus ? typed : String(stockQty)}
+      placeholder={String(stockQty)}
       onChangeText={setTyped}
       onFocus={() => setFocus(true)}
       onBlur={() => {
@@ -76,7 +78,6 @@ export function StockCell({
       submitBehavior={belowId ? 'submit' : 'blurAndSubmit'}
       enterKeyHint={belowId ? 'next' : 'done'}
       inputMode="numeric"
-      selectTextOnFocus
       style={[
         styles.input,
         {backgroundColor: colors.page, borderColor, boxShadow},
