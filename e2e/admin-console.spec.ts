@@ -1,9 +1,11 @@
-import {readFile} from 'node:fs/promises';
 import {anOrder, aProduct, put} from '../dev/testing/builders';
 import {openSection, pick, saveForm} from './support/console';
 import {expect, test} from './support/fixtures';
 
-test('a company goes from an empty database to an accepted, exported order through the screens alone', async ({manager, openApp}) => {
+test('a company goes from an empty database to an accepted, exported order through the screens alone', async ({
+  manager,
+  openApp,
+}) => {
   const office = await openApp(manager, {timezoneId: 'America/Chicago'});
   const nextStep = async step => {
     await office.tab('Get started');
@@ -16,13 +18,24 @@ test('a company goes from an empty database to an accepted, exported order throu
   await saveForm(office, {Name: 'Tableware', 'Minimum order amount': '100'});
   await nextStep('Add your products');
   await office.tap('New product');
-  await saveForm(office, {Name: 'Teapot', SKU: '00123', 'Base price': '10.5', 'Case pack': '6'});
+  await saveForm(office, {
+    Name: 'Teapot',
+    SKU: '00123',
+    'Base price': '10.5',
+    'Case pack': '6',
+  });
   await nextStep('Set your payment terms');
   await saveForm(office, {Name: 'Net 30', 'Days to pay': '30'});
   await nextStep('Add your reps');
-  await office.fill({Name: 'Riley Rep', Email: manager.user.email, Password: 'first day'});
+  await office.fill({
+    Name: 'Riley Rep',
+    Email: manager.user.email,
+    Password: 'first day',
+  });
   await office.tap('Save');
-  await expect(office.role('alert')).toContainText('Morgan Manager already has this');
+  await expect(office.role('alert')).toContainText(
+    'Morgan Manager already has this',
+  );
   await saveForm(office, {Email: 'riley@example.com'});
   await nextStep('Add your customers');
   await office.tap('New customer');
@@ -32,7 +45,10 @@ test('a company goes from an empty database to an accepted, exported order throu
   await nextStep('Enter your company details');
   await expect(office.button(/^Time zone: Chicago/)).toBeVisible();
   await pick(office, 'Currency', 'ireland', /^EUR/);
-  await saveForm(office, {'Company name': 'Hearth & Home', 'Order number prefix': 'HH-'});
+  await saveForm(office, {
+    'Company name': 'Hearth & Home',
+    'Order number prefix': 'HH-',
+  });
   await expect(office.role('tab', 'Get started')).toBeHidden();
   await office.sync();
 
@@ -51,7 +67,11 @@ test('a company goes from an empty database to an accepted, exported order throu
   await office.sync();
 });
 
-test('the console checks a manager’s edits, offline too, and shows one that the server refused', async ({company, manager, openApp}) => {
+test('the console checks a manager’s edits, offline too, and shows one that the server refused', async ({
+  company,
+  manager,
+  openApp,
+}) => {
   const {teapot, mug, customer} = company;
   await company.rep.store([put('orders', anOrder(customer, [[mug, 6]]))]);
   const app = await openApp(manager);
@@ -61,12 +81,20 @@ test('the console checks a manager’s edits, offline too, and shows one that th
   await openSection(app, 'Products');
   await app.tap('Add or import');
   await app.tap('New product');
-  await app.fill({Name: 'Jug', SKU: 'tea-1', Barcode: '0012345678905', 'Base price': '1,200'});
+  await app.fill({
+    Name: 'Jug',
+    SKU: 'tea-1',
+    Barcode: '0012345678905',
+    'Base price': '1,200',
+  });
   await keyboard.press('Enter');
   await expect(app.role('alert')).toHaveText(/^Enter a price/);
   await app.fill({'Base price': '12'});
   await keyboard.press('Enter');
-  await expect(app.role('alert')).toHaveText(['Teapot already has this.', 'Teapot already has this.']);
+  await expect(app.role('alert')).toHaveText([
+    'Teapot already has this.',
+    'Teapot already has this.',
+  ]);
   await app.expectAccessible();
   await saveForm(app, {SKU: 'JUG-1', Barcode: ''});
 
@@ -108,9 +136,13 @@ test('the console checks a manager’s edits, offline too, and shows one that th
   await expect(app.text(/^In use by 1 promotion, 1 order\./)).toBeVisible();
   await app.tap('Make inactive');
 
-  await manager.store([put('products', aProduct(company.line, {sku: 'JUG-1', name: 'Pitcher'}))]);
+  await manager.store([
+    put('products', aProduct(company.line, {sku: 'JUG-1', name: 'Pitcher'})),
+  ]);
   await app.setOffline(false);
-  await expect(app.role('alert')).toContainText('Jug: Pitcher already has this SKU.');
+  await expect(app.role('alert')).toContainText(
+    'Jug: Pitcher already has this SKU.',
+  );
   await app.tap(/^Jug.*Refused/);
   await saveForm(app, {SKU: 'JUG-2'});
   await app.sync();
@@ -122,6 +154,15 @@ test('the console checks a manager’s edits, offline too, and shows one that th
     'MUG-6': {stockQty: 1000, active: false},
     'TEA-1': {stockQty: -3},
   });
-  expect(priceTiers).toMatchObject([{productId: teapot.id, customerId: customer.id, minQty: 12, unitPrice: '8.125'}]);
-  expect(promotions).toMatchObject([{percentOff: '12.5', productIds: [mug.id, teapot.id], customerIds: []}]);
+  expect(priceTiers).toMatchObject([
+    {
+      productId: teapot.id,
+      customerId: customer.id,
+      minQty: 12,
+      unitPrice: '8.125',
+    },
+  ]);
+  expect(promotions).toMatchObject([
+    {percentOff: '12.5', productIds: [mug.id, teapot.id], customerIds: []},
+  ]);
 });

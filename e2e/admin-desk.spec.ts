@@ -17,7 +17,11 @@ const ordersOf = async client =>
     a.number.localeCompare(b.number),
   );
 
-test('acceptance check 12: a reassigned order reaches rep B and leaves rep A', async ({company, manager, openApp}) => {
+test('acceptance check 12: a reassigned order reaches rep B and leaves rep A', async ({
+  company,
+  manager,
+  openApp,
+}) => {
   await submitOrders(company, 2);
   const [office, repA, repB] = await Promise.all(
     [manager, company.rep, company.otherRep].map(client => openApp(client)),
@@ -43,7 +47,11 @@ test('acceptance check 12: a reassigned order reaches rep B and leaves rep A', a
   await expect(repB.button(/SO-00002/)).toBeHidden();
 });
 
-test('a manager works through the order desk offline on a phone, and is told what another decided first', async ({company, manager, openApp}) => {
+test('a manager works through the order desk offline on a phone, and is told what another decided first', async ({
+  company,
+  manager,
+  openApp,
+}) => {
   await submitOrders(company, 4);
   const app = await openApp(manager, {viewport: PHONE});
   await app.setOffline(true);
@@ -64,9 +72,13 @@ test('a manager works through the order desk offline on a phone, and is told wha
   await expect(app.text('Nothing to decide')).toBeVisible();
 
   const last = (await ordersOf(manager))[3];
-  await manager.store([put('orders', {...last, status: 'rejected', rejectReason: 'A duplicate'})]);
+  await manager.store([
+    put('orders', {...last, status: 'rejected', rejectReason: 'A duplicate'}),
+  ]);
   await app.setOffline(false);
-  await expect(app.role('alert')).toContainText('SO-00004 · Corner Gifts: This order is already rejected');
+  await expect(app.role('alert')).toContainText(
+    'SO-00004 · Corner Gifts: This order is already rejected',
+  );
   expect(await ordersOf(company.rep)).toMatchObject([
     {status: 'accepted'},
     {status: 'rejected', rejectReason: 'On credit hold'},
@@ -75,13 +87,21 @@ test('a manager works through the order desk offline on a phone, and is told wha
   ]);
 });
 
-test('deactivating a rep ends their session and hands their customers over', async ({company, manager, openApp}) => {
+test('deactivating a rep ends their session and hands their customers over', async ({
+  company,
+  manager,
+  openApp,
+}) => {
   const {rep, otherRep} = company;
   await submitOrders(company, 1);
   const [order] = await ordersOf(manager);
   await manager.store([
     put('customers', aCustomer({name: 'Dockside', assignedRepId: rep.user.id})),
-    put('orders', {...order, status: 'rejected', rejectReason: 'On credit hold'}),
+    put('orders', {
+      ...order,
+      status: 'rejected',
+      rejectReason: 'On credit hold',
+    }),
   ]);
   const [office, tablet] = await Promise.all([openApp(manager), openApp(rep)]);
   await openSection(office, 'People');
@@ -90,7 +110,9 @@ test('deactivating a rep ends their session and hands their customers over', asy
   await expect(office.button(/^Deactivate/)).toBeHidden();
   await office.field('Role').selectOption('Sales rep');
   await office.tap('Save');
-  await expect(office.role('alert')).toContainText('The last manager cannot be removed');
+  await expect(office.role('alert')).toContainText(
+    'The last manager cannot be removed',
+  );
   await office.tap('Close');
   await office.tap('Discard');
 
@@ -103,7 +125,9 @@ test('deactivating a rep ends their session and hands their customers over', asy
   await office.expectAccessible();
   await office.tap(/^Deactivate/);
   await office.tap('Deactivate');
-  await expect(office.role('heading', 'Assign Riley Rep’s 2 customers to')).toBeVisible();
+  await expect(
+    office.role('heading', 'Assign Riley Rep’s 2 customers to'),
+  ).toBeVisible();
   await office.tap(/^Blake Other/);
   await office.tap('Close');
   await office.sync();

@@ -1,3 +1,5 @@
+import type {SheetKind} from './spreadsheets';
+
 export type SectionName =
   | 'desk'
   | 'customers'
@@ -13,8 +15,6 @@ export type SectionName =
 
 /** As a `chosenId`, it opens a section's form for a new record. */
 export const NEW_RECORD = 'new';
-
-type SheetKind = 'products' | 'prices' | 'stock' | 'customers' | 'orders';
 
 export type AdminRoutes = {
   /** `chosenId` is the record that is open in the section. */

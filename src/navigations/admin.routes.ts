@@ -4,7 +4,8 @@ import type {AdminRoutes} from '../../models/admin-navigation';
 
 export const ADMIN_PATHS = {
   path: 'admin',
-  screens: {Console: ':section?'},
+  initialRouteName: 'Console',
+  screens: {Console: ':section?', CatalogEditor: 'catalogs/:catalogId'},
 };
 
 export const useAdminNavigation = (): NativeStackNavigationProp<AdminRoutes> =>

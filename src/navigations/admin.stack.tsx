@@ -5,6 +5,7 @@ import {selectIsManager} from '../features/session/session.selectors';
 import {useAppSelector} from '../hooks/useStore';
 import {ConsoleScreen} from '../screens/admin/console.screen';
 import {ManagersOnlyScreen} from '../screens/admin/managers-only.screen';
+import {CatalogEditorScreen} from '../screens/catalogs/catalog-editor.screen';
 import {STACK_DEFAULTS} from './screen-layout';
 
 const Stack = createNativeStackNavigator<AdminRoutes>();
@@ -13,6 +14,7 @@ export const AdminArea = (): ReactElement =>
   useAppSelector(selectIsManager) ? (
     <Stack.Navigator {...STACK_DEFAULTS}>
       <Stack.Screen name="Console" component={ConsoleScreen} />
+      <Stack.Screen name="CatalogEditor" component={CatalogEditorScreen} />
     </Stack.Navigator>
   ) : (
     <ManagersOnlyScreen />

@@ -1,5 +1,6 @@
 import type {Order} from '../../../models/order';
 import {isServerOwned} from '../../../rules/order-status';
+import {sortByText} from '../../../rules/search';
 import {selectOrdersNewestFirst} from '../orders/orders.selectors';
 import {createBookSelector, selectAll} from '../records/records.selectors';
 
@@ -15,7 +16,10 @@ export const selectUndecidedCount = createBookSelector(
 export const selectDeskOrders = createBookSelector(
   [selectOrdersNewestFirst],
   orders => [
-    ...orders.filter(isUndecided).reverse(),
+    ...sortByText(
+      orders.filter(isUndecided),
+      it => `${it.orderDate} ${it.number}`,
+    ),
     ...orders.filter(
       order => isServerOwned(order.status) && !isUndecided(order),
     ),

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {SectionName} from '../../../models/admin-navigation';
 import type {IconName} from '../../components/Icon';
+import {CatalogsSection} from '../catalogs/components/CatalogsSection';
 import {CompanySection} from './company/CompanySection';
 import {CustomersSection} from './customers/CustomersSection';
 import {DeskSection} from './desk/DeskSection';
@@ -54,6 +55,12 @@ export const SECTIONS: readonly ConsoleSection[] = [
     group: 'range',
     icon: 'sale-outline',
     Content: PromotionsSection,
+  },
+  {
+    name: 'catalogs',
+    group: 'range',
+    icon: 'book-open-page-variant-outline',
+    Content: CatalogsSection,
   },
   {
     name: 'people',

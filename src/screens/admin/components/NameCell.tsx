@@ -6,7 +6,7 @@ import {Badge} from '../../../components/Badge';
 import {Text} from '../../../components/Text';
 import {selectEntry} from '../../../features/records/records.selectors';
 import {useAppSelector} from '../../../hooks/useStore';
-import {byText, type RecordColumn} from '../columns';
+import {type RecordColumn} from '../columns';
 
 interface NameCellProps {
   entity: Entity;
@@ -62,6 +62,6 @@ export const nameColumn = <E extends Entity>(
   cell: record => (
     <NameCell entity={entity} record={record} {...describe(record)} />
   ),
-  compare: byText(record => describe(record).title),
+  sortKey: record => describe(record).title,
   flex: 2.5,
 });

@@ -11,7 +11,7 @@ import {
 import {useAppSelector} from '../../../hooks/useStore';
 import {CustomerSheet} from '../../customers/components/CustomerSheet';
 import {describeCustomer} from '../../customers/describe-customer';
-import {byText, type RecordColumn} from '../columns';
+import {type RecordColumn} from '../columns';
 import {AssignButton} from '../components/AssignButton';
 import {AssignSheet} from '../components/AssignSheet';
 import type {Grouping} from '../components/FilterChip';
@@ -38,7 +38,7 @@ function columnsOf(
         ) : (
           <Badge label={repNameOf(customer)} accent="warning" />
         ),
-      compare: byText(repNameOf),
+      sortKey: repNameOf,
       flex: 1.6,
     },
   ];

@@ -1,4 +1,4 @@
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Order} from '../../../../models/order';
@@ -13,7 +13,6 @@ import {ORDER_CARD_HEIGHT, OrderCard} from '../../orders/components/OrderCard';
 import {RefusedChanges} from '../components/RefusedChanges';
 import {SelectionBox} from '../components/SelectionControls';
 import type {Finder} from '../hooks/useFinder';
-import {groupNamer, useByRep} from '../hooks/useGroupings';
 import {useSelection} from '../hooks/useSelection';
 import {BulkDecisions} from './BulkDecisions';
 
@@ -32,8 +31,6 @@ export function DeskList({
   const {t} = useTranslation();
   const navigation = useAdminNavigation();
   const selection = useSelection();
-  const byRep = useByRep();
-  const repNameOf = useMemo(() => groupNamer(byRep), [byRep]);
 
   const renderRow = (order: Order): ReactElement => (
     <View className="flex-1 flex-row">
@@ -46,7 +43,6 @@ export function DeskList({
       </View>
       <OrderCard
         order={order}
-        aside={repNameOf(order)}
         isChosen={order.id === chosenId}
         onPress={onOpen}
       />

@@ -12,7 +12,7 @@ import {
 import {selectRecord} from '../../../features/records/records.selectors';
 import {useAppSelector, useAppStore} from '../../../hooks/useStore';
 import {useAdminNavigation} from '../../../navigations/admin.routes';
-import {byNumber, type RecordColumn} from '../columns';
+import {type RecordColumn} from '../columns';
 import {RecordList} from '../components/RecordList';
 import {type Filter, KEEP_ALL} from '../hooks/useFinder';
 import {useByLine} from '../hooks/useGroupings';
@@ -25,12 +25,19 @@ type Latest = (product: Product) => Product;
  * A new count does not make a new list, so no row moves from under the cursor.
  * Sorting and filtering look the latest counts up when they are asked for.
  */
-const haveSameRows = (shown: readonly Product[], latest: readonly Product[]): boolean =>
+const haveSameRows = (
+  shown: readonly Product[],
+  latest: readonly Product[],
+): boolean =>
   shown.length === latest.length &&
   shown.every(
     (product, index) =>
       product === latest[index] ||
-      isEqual(product, {...latest[index], stockQty: product.stockQty, updatedAt: product.updatedAt}),
+      isEqual(product, {
+        ...latest[index],
+        stockQty: product.stockQty,
+        updatedAt: product.updatedAt,
+      }),
   );
 
 const filtersOf = (latest: Latest): Filter<Product>[] => [
@@ -43,8 +50,10 @@ function stockColumn(title: string, latest: Latest): RecordColumn<Product> {
   const inputs = new Map<string, TextInput | null>();
   return {
     title,
-    cell: (product, below) => <StockCell product={product} belowId={below?.id} inputs={inputs} />,
-    compare: byNumber(product => latest(product).stockQty),
+    cell: (product, below) => (
+      <StockCell product={product} belowId={below?.id} inputs={inputs} />
+    ),
+    sortKey: product => latest(product).stockQty,
     width: 132,
     isFigure: true,
   };
@@ -57,12 +66,16 @@ export function InventorySection(): ReactElement {
   const byLine = useByLine();
   const products = useAppSelector(selectProductsByName, haveSameRows);
   const latest = useCallback<Latest>(
-    product => selectRecord(store.getState(), 'products', product.id) ?? product,
+    product =>
+      selectRecord(store.getState(), 'products', product.id) ?? product,
     [store],
   );
   const filters = useMemo(() => filtersOf(latest), [latest]);
   const columns = useMemo(
-    () => [...productColumns(t, byLine), stockColumn(t('admin.products.stock'), latest)],
+    () => [
+      ...productColumns(t, byLine),
+      stockColumn(t('admin.products.stock'), latest),
+    ],
     [t, byLine, latest],
   );
   return (

@@ -2,13 +2,14 @@ import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ProductLine} from '../../../../models/product';
 import {groupBy} from '../../../../rules/collections';
+import {toUnits, ZERO} from '../../../../rules/money';
 import {createSearch} from '../../../../rules/search';
 import {selectLinesByName} from '../../../features/products/products.selectors';
 import {selectAll} from '../../../features/records/records.selectors';
 import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector} from '../../../hooks/useStore';
 import {formatNumber} from '../../../utils/format';
-import {byDecimal, byNumber, NO_VALUE, type RecordColumn} from '../columns';
+import {NO_VALUE, type RecordColumn} from '../columns';
 import {nameColumn} from '../components/NameCell';
 import {RecordList} from '../components/RecordList';
 import {useChosen} from '../hooks/useChosen';
@@ -28,7 +29,7 @@ function useColumns(): RecordColumn<ProductLine>[] {
       {
         title: t('admin.products.title'),
         cell: line => formatNumber(sizeOf(line)),
-        compare: byNumber(sizeOf),
+        sortKey: sizeOf,
         isFigure: true,
         isExtra: true,
       },
@@ -36,7 +37,7 @@ function useColumns(): RecordColumn<ProductLine>[] {
         title: t('admin.lines.minAmountShort'),
         cell: ({minOrderAmount}) =>
           minOrderAmount ? money(minOrderAmount) : NO_VALUE,
-        compare: byDecimal(line => line.minOrderAmount),
+        sortKey: line => toUnits(line.minOrderAmount ?? ZERO),
         width: 130,
         isFigure: true,
       },
@@ -44,7 +45,7 @@ function useColumns(): RecordColumn<ProductLine>[] {
         title: t('admin.lines.minQtyShort'),
         cell: ({minOrderQty}) =>
           minOrderQty ? formatNumber(minOrderQty) : NO_VALUE,
-        compare: byNumber(line => line.minOrderQty),
+        sortKey: line => line.minOrderQty ?? 0,
         isFigure: true,
         isExtra: true,
       },

@@ -9,7 +9,7 @@ import {
 import {selectAll} from '../../../features/records/records.selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import {formatNumber} from '../../../utils/format';
-import {byNumber, byText, type RecordColumn} from '../columns';
+import {type RecordColumn} from '../columns';
 import {nameColumn} from '../components/NameCell';
 import {RecordList} from '../components/RecordList';
 import {useChosen} from '../hooks/useChosen';
@@ -28,11 +28,11 @@ function useColumns(): RecordColumn<User>[] {
         title: name,
         detail: email,
       })),
-      {title: t('admin.people.role'), cell: roleOf, compare: byText(roleOf)},
+      {title: t('admin.people.role'), cell: roleOf, sortKey: roleOf},
       {
         title: t('admin.customers.title'),
         cell: person => formatNumber(countOf(person)),
-        compare: byNumber(countOf),
+        sortKey: countOf,
         isFigure: true,
         isExtra: true,
       },

@@ -1,6 +1,7 @@
 import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PriceTier} from '../../../../models/product';
+import {toUnits} from '../../../../rules/money';
 import {selectTiersInOrder} from '../../../features/admin/tiers.selectors';
 import {searchCustomers} from '../../../features/customers/customers.selectors';
 import {searchProducts} from '../../../features/products/products.selectors';
@@ -11,7 +12,7 @@ import {
 import {useLayout} from '../../../hooks/useLayout';
 import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector} from '../../../hooks/useStore';
-import {byDecimal, byNumber, byText, type RecordColumn} from '../columns';
+import {type RecordColumn} from '../columns';
 import {nameColumn} from '../components/NameCell';
 import {RecordList} from '../components/RecordList';
 import {useChosen} from '../hooks/useChosen';
@@ -69,21 +70,21 @@ function useColumns(): RecordColumn<PriceTier>[] {
       {
         title: t('admin.prices.customer'),
         cell: customerOf,
-        compare: byText(customerOf),
+        sortKey: customerOf,
         flex: 2,
         isExtra: true,
       },
       {
         title: t('admin.prices.minQtyShort'),
         cell: tier => t('products.fromQty', {count: tier.minQty}),
-        compare: byNumber(tier => tier.minQty),
+        sortKey: tier => tier.minQty,
         width: 72,
         isFigure: true,
       },
       {
         title: t('admin.products.price'),
         cell: tier => money(tier.unitPrice),
-        compare: byDecimal(tier => tier.unitPrice),
+        sortKey: tier => toUnits(tier.unitPrice),
         flex: 1.2,
         isFigure: true,
       },

@@ -1,6 +1,7 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Product} from '../../../../models/product';
+import {toUnits} from '../../../../rules/money';
 import {
   searchProducts,
   selectProductsByName,
@@ -8,7 +9,7 @@ import {
 import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector} from '../../../hooks/useStore';
 import {formatNumber} from '../../../utils/format';
-import {byDecimal, byNumber, type RecordColumn} from '../columns';
+import {type RecordColumn} from '../columns';
 import {RecordList} from '../components/RecordList';
 import {useChosen} from '../hooks/useChosen';
 import {ACTIVITY_FILTERS} from '../hooks/useFinder';
@@ -29,14 +30,14 @@ export function ProductsSection(): ReactElement {
       {
         title: t('admin.products.stock'),
         cell: product => formatNumber(product.stockQty),
-        compare: byNumber(product => product.stockQty),
+        sortKey: product => product.stockQty,
         isFigure: true,
         isExtra: true,
       },
       {
         title: t('admin.products.price'),
         cell: product => money(product.basePrice),
-        compare: byDecimal(product => product.basePrice),
+        sortKey: product => toUnits(product.basePrice),
         width: 110,
         isFigure: true,
       },

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {Product} from '../../../../models/product';
 import {formatNumber} from '../../../utils/format';
-import {byNumber, byText, type RecordColumn} from '../columns';
+import {type RecordColumn} from '../columns';
 import type {Grouping} from '../components/FilterChip';
 import {nameColumn} from '../components/NameCell';
 import {groupNamer} from '../hooks/useGroupings';
@@ -18,14 +18,14 @@ export function productColumns(
     {
       title: byLine.label,
       cell: lineNameOf,
-      compare: byText(lineNameOf),
+      sortKey: lineNameOf,
       flex: 1.5,
       isExtra: true,
     },
     {
       title: t('admin.products.casePackShort'),
       cell: product => formatNumber(product.casePack),
-      compare: byNumber(product => product.casePack),
+      sortKey: product => product.casePack,
       width: 72,
       isFigure: true,
       isExtra: true,

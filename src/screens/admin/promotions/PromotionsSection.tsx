@@ -2,6 +2,7 @@ import type {TFunction} from 'i18next';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Promotion} from '../../../../models/promotion';
+import {toUnits} from '../../../../rules/money';
 import {isRunning} from '../../../../rules/promotions';
 import {createSearch, sortByText} from '../../../../rules/search';
 import {Badge} from '../../../components/Badge';
@@ -12,7 +13,7 @@ import {
 import {useAppSelector} from '../../../hooks/useStore';
 import {useToday} from '../../../hooks/useToday';
 import {formatDay, formatNumber} from '../../../utils/format';
-import {byDecimal, byText, type RecordColumn} from '../columns';
+import {type RecordColumn} from '../columns';
 import {nameColumn} from '../components/NameCell';
 import {RecordList} from '../components/RecordList';
 import {useChosen} from '../hooks/useChosen';
@@ -59,7 +60,7 @@ const columnsOf = (t: TFunction): RecordColumn<Promotion>[] => [
         first: formatDay(startsAt),
         last: formatDay(endsAt),
       }),
-    compare: byText(promotion => promotion.startsAt),
+    sortKey: promotion => promotion.startsAt,
     flex: 2,
     isExtra: true,
   },
@@ -72,7 +73,7 @@ const columnsOf = (t: TFunction): RecordColumn<Promotion>[] => [
     title: t('admin.promotions.percentOffShort'),
     cell: ({percentOff}) =>
       t('admin.percent', {percent: formatNumber(percentOff)}),
-    compare: byDecimal(promotion => promotion.percentOff),
+    sortKey: promotion => toUnits(promotion.percentOff),
     width: 64,
     isFigure: true,
   },

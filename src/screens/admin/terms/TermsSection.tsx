@@ -2,12 +2,12 @@ import type {TFunction} from 'i18next';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PaymentTerm} from '../../../../models/payment-term';
-import {isPositive} from '../../../../rules/money';
+import {isPositive, toUnits} from '../../../../rules/money';
 import {createSearch} from '../../../../rules/search';
 import {selectTermsByDays} from '../../../features/customers/customers.selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import {formatNumber} from '../../../utils/format';
-import {byDecimal, byNumber, NO_VALUE, type RecordColumn} from '../columns';
+import {NO_VALUE, type RecordColumn} from '../columns';
 import {nameColumn} from '../components/NameCell';
 import {RecordList} from '../components/RecordList';
 import {useChosen} from '../hooks/useChosen';
@@ -20,7 +20,7 @@ const columnsOf = (t: TFunction): RecordColumn<PaymentTerm>[] => [
   {
     title: t('admin.terms.netDays'),
     cell: terms => formatNumber(terms.netDays),
-    compare: byNumber(terms => terms.netDays),
+    sortKey: terms => terms.netDays,
     width: 120,
     isFigure: true,
   },
@@ -30,7 +30,7 @@ const columnsOf = (t: TFunction): RecordColumn<PaymentTerm>[] => [
       isPositive(depositPercent)
         ? t('admin.percent', {percent: formatNumber(depositPercent)})
         : NO_VALUE,
-    compare: byDecimal(terms => terms.depositPercent),
+    sortKey: terms => toUnits(terms.depositPercent),
     isFigure: true,
     isExtra: true,
   },
