@@ -11,8 +11,8 @@ import {LIMITS} from './limits';
 
 const targets = z.array(id).max(LIMITS.promotionTargets);
 
-export const promotionSchema = syncedRecordSchema
-  .extend({
+export const promotionTermsSchema = z
+  .object({
     name: requiredText(),
     productIds: targets,
     percentOff: percent,
@@ -27,4 +27,8 @@ export const promotionSchema = syncedRecordSchema
     error: 'The last day is before the first',
     params: {rule: 'endsBeforeStart'},
   });
+
+export const promotionSchema = promotionTermsSchema.safeExtend(
+  syncedRecordSchema.shape,
+);
 export type Promotion = z.infer<typeof promotionSchema>;

@@ -8,7 +8,7 @@ const HUNDRED_PERCENT = 1_000_000n;
 
 export const ZERO = '0.00';
 
-function toUnits(decimal: string): bigint {
+export function toUnits(decimal: string): bigint {
   const point = decimal.indexOf('.');
   const whole = point < 0 ? decimal : decimal.slice(0, point);
   const fraction =

@@ -57,13 +57,27 @@ export function createSearch<Item extends object>(
   };
 }
 
-/** Alphabetical, ignoring case and accents. A collator is far too slow on Hermes. */
-export function sortByText<Item>(
+export type SortKey = string | number | bigint;
+
+/** Makes each item's key once. Text is compared without case or accents. */
+export function sortBy<Item>(
   items: readonly Item[],
-  textOf: (item: Item) => string,
+  keyOf: (item: Item) => SortKey,
+  direction: 1 | -1 = 1,
 ): Item[] {
   return items
-    .map(item => ({item, key: fold(textOf(item))}))
-    .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
+    .map(item => {
+      const key = keyOf(item);
+      return {item, key: typeof key === 'string' ? fold(key) : key};
+    })
+    .sort((a, b) =>
+      a.key < b.key ? -direction : a.key > b.key ? direction : 0,
+    )
     .map(({item}) => item);
 }
+
+/** Alphabetical. A collator is far too slow on Hermes. */
+export const sortByText = <Item>(
+  items: readonly Item[],
+  textOf: (item: Item) => string,
+): Item[] => sortBy(items, textOf);

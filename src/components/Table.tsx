@@ -1,4 +1,10 @@
-import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useMemo,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   FlatList,
@@ -7,6 +13,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import {sortBy, type SortKey} from '../../rules/search';
 import {useTheme} from '../context/theme.context';
 import {SIZES} from '../utils/theme';
 import {Card, Divider} from './Card';
@@ -18,16 +25,13 @@ export interface Column<Item> {
   title: string;
   /** Text is set in the table's own style. `below` is the next row's item. */
   cell: (item: Item, below: Item | undefined) => ReactNode;
-  /** Makes the column sortable. */
-  compare?: (a: Item, b: Item) => number;
+  /** Makes the column sortable. Text sorts without regard to case or accents. */
+  sortKey?: (item: Item) => SortKey;
   /** Its share of the width, 1 unless said, or a fixed `width`. */
   flex?: number;
   width?: number;
   isFigure?: boolean;
 }
-
-export const compareText = (a: string, b: string): number =>
-  a < b ? -1 : a > b ? 1 : 0;
 
 interface Sort {
   title: string;
@@ -58,7 +62,7 @@ function Heading<Item>(props: {
       {title}
     </Text>
   );
-  return column.compare ? (
+  return column.sortKey ? (
     <Touchable
       aria-label={t('common.sortBy', {name: title})}
       onPress={() => onSort({title, direction: direction === 1 ? -1 : 1})}
@@ -80,6 +84,7 @@ interface TableProps<Item> {
   onPressRow?: (item: Item) => void;
   /** A control before each row, such as a checkbox, and with no item before the headings. */
   renderControl?: (item?: Item) => ReactNode;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A sortable table that scrolls under its headings. It needs a parent of bounded height. */
@@ -89,13 +94,10 @@ export function Table<Item extends {id: string}>(
   const {columns, items, onPressRow, renderControl} = props;
   const {colors} = useTheme();
   const [sort, setSort] = useState<Sort>();
-  const compare = columns.find(column => column.title === sort?.title)?.compare;
+  const sortKey = columns.find(column => column.title === sort?.title)?.sortKey;
   const sorted = useMemo(
-    () =>
-      compare && sort
-        ? [...items].sort((a, b) => compare(a, b) * sort.direction)
-        : items,
-    [items, compare, sort],
+    () => (sortKey ? sortBy(items, sortKey, sort?.direction) : items),
+    [items, sortKey, sort],
   );
 
   function renderRow({item, index}: ListRenderItemInfo<Item>): ReactElement {
@@ -147,6 +149,9 @@ export function Table<Item extends {id: string}>(
         </View>
       </View>
       <FlatList
+        // Sorted anew, it starts again at its top.
+        key={`${sort?.title} ${sort?.direction}`}
+        ref={props.ref}
         tabIndex={0}
         data={sorted}
         renderItem={renderRow}

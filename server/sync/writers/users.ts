@@ -1,18 +1,16 @@
 import type {User} from '../../../models/user';
-import {isManager} from '../../../rules/access';
+import {isActiveManager, isLastManager} from '../../../rules/managers';
 import {putChecked} from '../../records/integrity';
 import type {Workspace} from '../../records/workspace';
 import {conflict, notFound} from '../../refusal';
 import type {EntityWriter} from './entity-writer';
-
-const isActiveManager = (user: User): boolean => user.active && isManager(user);
 
 async function checkNotLastManager(
   workspace: Workspace,
   leaving: User,
 ): Promise<void> {
   const managers = await workspace.find('users', 'role', ['manager']);
-  if (!managers.some(other => other.active && other.id !== leaving.id)) {
+  if (isLastManager(leaving, managers)) {
     throw conflict('lastManager', 'The last manager cannot be removed.');
   }
 }
@@ -25,7 +23,7 @@ export const userWriter: EntityWriter<'users'> = {
       throw notFound('A user is added with a password, through POST /users.');
     }
     await context.checkLatest('users', user);
-    if (isActiveManager(stored) && !isActiveManager(user)) {
+    if (!isActiveManager(user)) {
       await checkNotLastManager(workspace, stored);
     }
     await putChecked(workspace, 'users', user);
@@ -35,9 +33,7 @@ export const userWriter: EntityWriter<'users'> = {
   },
 
   async checkDelete({workspace, user}, stored) {
-    if (isActiveManager(stored)) {
-      await checkNotLastManager(workspace, stored);
-    }
+    await checkNotLastManager(workspace, stored);
     if (stored.id === user.id) {
       throw conflict('inUse', 'You cannot delete your own account.');
     }

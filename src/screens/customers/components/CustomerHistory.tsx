@@ -3,12 +3,12 @@ import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Order, OrderType} from '../../../../models/order';
-import {compareDecimals} from '../../../../rules/money';
+import {toUnits} from '../../../../rules/money';
 import {orderLabel} from '../../../../rules/order-numbers';
 import {stageOf} from '../../../../rules/order-status';
 import {EmptyState} from '../../../components/EmptyState';
 import {List} from '../../../components/List';
-import {type Column, compareText, Table} from '../../../components/Table';
+import {type Column, Table} from '../../../components/Table';
 import {
   listedDay,
   selectOrdersNewestFirst,
@@ -24,24 +24,24 @@ const historyColumns = (): Column<Order>[] => [
   {
     title: i18n.t('orders.date'),
     cell: formatOrderDay,
-    compare: (a, b) => compareText(listedDay(a), listedDay(b)),
+    sortKey: listedDay,
   },
   {
     title: i18n.t('orders.number'),
     cell: orderLabel,
-    compare: (a, b) => compareText(orderLabel(a), orderLabel(b)),
+    sortKey: orderLabel,
   },
   {
     title: i18n.t('orders.status'),
     flex: 2,
     cell: order => <OrderBadges order={order} />,
-    compare: (a, b) => compareText(stageOf(a), stageOf(b)),
+    sortKey: stageOf,
   },
   {
     title: i18n.t('orders.total'),
     isFigure: true,
     cell: order => <OrderTotal order={order} variant="row" />,
-    compare: (a, b) => compareDecimals(a.total, b.total),
+    sortKey: order => toUnits(order.total),
   },
 ];
 

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {isServerOwned} from '../../../../rules/order-status';
 import {type Action, Button} from '../../../components/Button';
 import {useOverlays} from '../../../context/overlays.context';
 import {keepAsNewDraft} from '../../../features/orders/orders.thunks';
@@ -25,7 +26,7 @@ export function EntryActions({entry}: {entry: OutboxEntry}): ReactElement {
   const actions: Action[] = [];
   if (entry.entity === 'orders' && entry.op === 'put') {
     actions.push(
-      isLost
+      isLost && !isServerOwned(entry.record.status)
         ? {
             label: t('sync.keepAsDraft'),
             onPress: () => attempt(keepAsNewDraft(entry), openOrder),
