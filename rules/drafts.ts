@@ -120,12 +120,42 @@ export function withQuantity(
   return {...draft, lines};
 }
 
+/** Raises each product's row, or gives it one. */
+export function withAllAdded(
+  draft: UnpricedDraft,
+  additions: readonly {product: Product; qty: number}[],
+): UnpricedDraft {
+  const lines = [...draft.lines];
+  const places = new Map(lines.map((row, place) => [row.productId, place]));
+  for (const {product, qty} of additions) {
+    const {id: productId, sku, name} = product;
+    const place = places.get(productId) ?? lines.length;
+    const row = lines[place] ?? {productId, qty: 0, sku, name};
+    lines[place] = {...row, qty: row.qty + qty};
+    places.set(productId, place);
+  }
+  return {...draft, lines};
+}
+
 export const withUnitsAdded = (
   draft: UnpricedDraft,
   product: Product,
   units: number,
 ): UnpricedDraft =>
   withQuantity(draft, product, quantityOn(draft, product.id) + units);
+
+export const withRowNote = (
+  draft: UnpricedDraft,
+  productId: string,
+  note: string,
+): UnpricedDraft => ({
+  ...draft,
+  lines: draft.lines.map(row =>
+    row.productId === productId
+      ? {...row, note: note.trim() || undefined}
+      : row,
+  ),
+});
 
 export const saleOf = (draft: UnpricedDraft, today: string): Sale => ({
   customerId: draft.customerId,
@@ -141,6 +171,7 @@ const isSameDeal = (
     (row, index) =>
       row.productId === b[index]?.productId &&
       row.qty === b[index].qty &&
+      (row.note ?? '') === (b[index].note ?? '') &&
       row.lineTotal === b[index].lineTotal,
   );
 
@@ -155,8 +186,11 @@ export function reprice(
   changed: UnpricedDraft = saved,
 ): Order {
   const priced = priceRows(prices, changed.lines, saleOf(changed, today));
+  // A new signature is for the rows as they were shown, which is at today's prices.
   const isStillSigned =
-    changed.signature && isSameDeal(saved.lines, priced.lines);
+    changed.signature &&
+    (changed.signature !== saved.signature ||
+      isSameDeal(saved.lines, priced.lines));
   return {
     ...changed,
     ...priced,
@@ -182,6 +216,7 @@ export const isSameSubmission = (a: Order, b: Order): boolean =>
   a.customerId === b.customerId &&
   a.shipToIndex === b.shipToIndex &&
   a.shipDate === b.shipDate &&
+  a.cancelDate === b.cancelDate &&
   a.poNumber === b.poNumber &&
   a.notes === b.notes &&
   isSameDeal(a.lines, b.lines);
