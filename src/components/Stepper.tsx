@@ -7,7 +7,7 @@ import {useOverlays} from '../context/overlays.context';
 import {useTheme} from '../context/theme.context';
 import {FONTS, RADII} from '../utils/theme';
 import {IconButton} from './Button';
-import {Input} from './Input';
+import {ScanProofInput} from './ScanProofInput';
 
 interface StepperProps {
   /** What is being counted. */
@@ -16,6 +16,8 @@ interface StepperProps {
   casePack: number;
   /** The least that the minus button goes down to. */
   least?: number;
+  /** Takes the whole of its row. */
+  grow?: boolean;
   onChange: (qty: number) => void;
 }
 
@@ -28,6 +30,7 @@ export function Stepper({
   qty,
   casePack,
   least = 0,
+  grow,
   onChange,
 }: StepperProps): ReactElement {
   const {t} = useTranslation();
@@ -35,34 +38,42 @@ export function Stepper({
   const {toast} = useOverlays();
   const [typed, setTyped] = useState<string>();
   const [hasFocus, setFocus] = useState(false);
-  const qtyBeforeTyping = useRef(qty);
+  // A scan puts the text back and leaves the field before anything is drawn again.
+  const typing = useRef<{text: string; qtyBefore: number}>(undefined);
   const reading = typed ? readQuantity(typed, casePack) : undefined;
 
   function type(text: string): void {
-    if (typed === undefined) {
-      qtyBeforeTyping.current = qty;
-    }
+    const qtyBefore = typing.current?.qtyBefore ?? qty;
+    typing.current = {text, qtyBefore};
     setTyped(text);
     const read = readQuantity(text, casePack);
-    const next = 'qty' in read ? read.qty : qtyBeforeTyping.current;
+    const next = 'qty' in read ? read.qty : qtyBefore;
     if (next !== qty) {
       onChange(next);
     }
   }
 
-  function finishTyping(): void {
+  function dropTyping(): void {
+    typing.current = undefined;
     setTyped(undefined);
-    if (reading && 'fault' in reading) {
-      const fault = t(`quantity.${reading.fault}`, {most: LIMITS.quantity});
-      toast({accent: 'danger', message: t('quantity.refused', {typed, fault})});
-    } else if (reading?.roundedFrom) {
-      const figures = {from: reading.roundedFrom, qty: reading.qty, casePack};
+  }
+
+  function finishTyping(): void {
+    const text = typing.current?.text;
+    const read = text ? readQuantity(text, casePack) : undefined;
+    dropTyping();
+    if (read && 'fault' in read) {
+      const fault = t(`quantity.${read.fault}`, {most: LIMITS.quantity});
+      const message = t('quantity.refused', {typed: text, fault});
+      toast({accent: 'danger', message});
+    } else if (read?.roundedFrom) {
+      const figures = {from: read.roundedFrom, qty: read.qty, casePack};
       toast({accent: 'warning', message: t('quantity.rounded', figures)});
     }
   }
 
   function step(cases: number): void {
-    setTyped(undefined);
+    dropTyping();
     onChange(Math.max(least, qty + cases * casePack));
   }
 
@@ -73,6 +84,7 @@ export function Stepper({
     <View
       style={[
         styles.frame,
+        grow && styles.grow,
         {backgroundColor: colors.tint.primary},
         hasFocus && {boxShadow: `0 0 0 2px ${focusColor}`},
       ]}>
@@ -83,7 +95,7 @@ export function Stepper({
         disabled={qty <= least}
         onPress={() => step(-1)}
       />
-      <Input
+      <ScanProofInput
         aria-label={t('quantity.of', {name})}
         value={text}
         placeholder="0"
@@ -118,6 +130,7 @@ const styles = StyleSheet.create({
     padding: 3,
     borderRadius: RADII.stepper,
   },
+  grow: {flexGrow: 1, flexShrink: 1},
   qty: {fontFamily: FONTS.black, fontSize: 17, textAlign: 'center'},
   longQty: {fontSize: 12},
 });

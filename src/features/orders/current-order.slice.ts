@@ -1,10 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {OrderProblem} from '../../../models/reason';
+import type {ReorderChange} from '../../../rules/reorders';
 
 /** How a draft differs from the order that it was copied from. */
 export interface ReorderReport {
   sourceLabel: string;
-  changes: OrderProblem[];
+  changes: ReorderChange[];
 }
 
 export interface CurrentOrderState {

@@ -50,15 +50,13 @@ export const listedDay = (order: Order): string =>
 
 const later = (a: string, b: string): number => (a === b ? 0 : a > b ? -1 : 1);
 
+export const newestFirst = (a: Order, b: Order): number =>
+  later(listedDay(a), listedDay(b)) || later(a.createdAt, b.createdAt);
+
 export const selectOrdersNewestFirst = createBookSelector(
   [selectAll.orders, selectQuotesBeingConverted],
   (orders, converted) =>
-    orders
-      .map(order => converted.get(order.id) ?? order)
-      .sort(
-        (a, b) =>
-          later(listedDay(a), listedDay(b)) || later(a.createdAt, b.createdAt),
-      ),
+    orders.map(order => converted.get(order.id) ?? order).sort(newestFirst),
 );
 
 const selectStoredDraftIds = createBookSelector(

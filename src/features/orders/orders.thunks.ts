@@ -26,7 +26,7 @@ import {
 import {companyToday, serverNow} from '../session/clock';
 import {selectIsManager} from '../session/session.selectors';
 import {syncRequested} from '../sync/sync.slice';
-import {draftChosen} from './current-order.slice';
+import {draftChosen, reorderReportDropped} from './current-order.slice';
 import {selectCopySources, selectOrder} from './orders.selectors';
 
 export type DraftChange = (draft: Order) => UnpricedDraft;
@@ -105,11 +105,21 @@ export const editDraft =
     await dispatch(saveRecord('orders', draft));
   };
 
+/** An empty path takes the signature off again. */
+export const signDraft =
+  (orderId: string, name: string, path: string): AppThunk<Promise<void>> =>
+  dispatch => {
+    const signedAt = dispatch(serverNow());
+    const signature = path ? {name: name.trim(), path, signedAt} : undefined;
+    return dispatch(editDraft(orderId, draft => ({...draft, signature})));
+  };
+
 export const deleteDraft =
   (orderId: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     requireDraft(getState(), orderId);
     await dispatch(deleteRecords('orders', [orderId]));
+    dispatch(reorderReportDropped(orderId));
   };
 
 /** Resolves to what blocks the draft, or to nothing once it is stored as submitted. */
@@ -132,6 +142,7 @@ export const submitDraft =
           asSubmitted(draft, sources, dispatch(companyToday())),
         ),
       );
+      dispatch(reorderReportDropped(orderId));
       dispatch(syncRequested());
     }
     return blockers;

@@ -7,6 +7,12 @@ export const products = {
   emptyTitle: 'No products yet',
   emptyMessage:
     'Products appear here once a manager has added them and this device has synced.',
+  emptyForManager:
+    'Every product belongs to a product line, such as a brand or a collection.',
+  addFirstLine: 'Create your first product line',
+  addProducts: 'Add products',
+  showGrid: 'Show pictures',
+  showList: 'Show a list',
   goneTitle: 'This product is not here',
   goneMessage:
     'It may have been deleted, or this device has not synced it yet.',
@@ -19,6 +25,7 @@ export const products = {
     low: '{{count, number}} left',
     out: 'Out of stock',
   },
+  roughStock: {in: 'In stock', low: 'Low stock', out: 'Out of stock'},
   stockTitle: 'Stock',
   stockAsOf: 'As of the last sync, {{when}}',
   noLongerSold: 'This product is no longer sold.',

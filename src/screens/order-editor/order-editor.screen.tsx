@@ -1,4 +1,8 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {
+  useFocusEffect,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
@@ -14,24 +18,37 @@ import {useAttempt} from '../../hooks/useAttempt';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppDispatch} from '../../hooks/useStore';
 import {ProductBrowser} from '../products/components/ProductBrowser';
+import {HandheldScans} from '../scanner/components/HandheldScans';
+import {useToastedScan} from '../scanner/useToastedScan';
 import {CurrentOrderPill} from './components/CurrentOrderPill';
 import {DraftPane} from './components/DraftPane';
 import {DraftSwitcher} from './components/DraftSwitcher';
+import {PasteSheet} from './components/PasteSheet';
 
 const ORDER_PANE_WIDTH = 450;
 const PANES = ['products', 'order'] as const;
 
+type Pane = (typeof PANES)[number];
+
 /** With room for one pane only, the products and the order take turns. */
-function OnePane({draft, width}: {draft: Order; width: number}): ReactElement {
+function OnePane(
+  props: Record<Pane, ReactElement> & {draft: Order},
+): ReactElement {
   const {t} = useTranslation();
-  const [pane, setPane] = useState<(typeof PANES)[number]>(
-    draft.lines.length > 0 ? 'order' : 'products',
-  );
+  const {params} = useRoute();
+  const hasRows = props.draft.lines.length > 0;
+  const [pane, setPane] = useState<Pane>(hasRows ? 'order' : 'products');
+  // Review on a screen above, such as Scanner, comes back here with new params.
+  const [seenParams, setSeenParams] = useState(params);
+  if (params !== seenParams) {
+    setSeenParams(params);
+    setPane('order');
+  }
   return (
     <>
       <View className="px-4 pt-3">
         <Segments
-          label={t(`editor.title.${draft.type}`)}
+          label={t(`editor.title.${props.draft.type}`)}
           choices={PANES.map(value => ({
             value,
             label: t(`editor.panes.${value}`),
@@ -41,10 +58,10 @@ function OnePane({draft, width}: {draft: Order; width: number}): ReactElement {
         />
       </View>
       {pane === 'order' ? (
-        <DraftPane saved={draft} />
+        props.order
       ) : (
         <>
-          <ProductBrowser width={width} />
+          {props.products}
           <CurrentOrderPill onReview={() => setPane('order')} />
         </>
       )}
@@ -61,6 +78,10 @@ export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
   const {isWide} = useLayout();
   const {width} = useWindowDimensions();
   const {id} = draft;
+  const scan = useToastedScan();
+  const [sheet, setSheet] = useState<'paste'>();
+  const paste = (): void => setSheet('paste');
+  const closeSheet = (): void => setSheet(undefined);
 
   useFocusEffect(
     useCallback(() => {
@@ -85,6 +106,7 @@ export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
     }
   }
   const menu: MenuAction[] = [
+    {label: t('paste.title'), icon: 'content-paste', onPress: paste},
     {
       label: t('editor.deleteDraft'),
       icon: 'trash-can-outline',
@@ -93,19 +115,26 @@ export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
     },
   ];
 
+  const products = (
+    <ProductBrowser width={isWide ? width - ORDER_PANE_WIDTH : width} />
+  );
+  const order = <DraftPane key={id} saved={draft} onPaste={paste} />;
   return (
     <Screen title={t(`editor.title.${draft.type}`)} menu={menu}>
-      <DraftSwitcher onSwitch={show} />
-      {isWide ? (
-        <Panes
-          fixed="end"
-          width={ORDER_PANE_WIDTH}
-          start={<ProductBrowser width={width - ORDER_PANE_WIDTH} />}
-          end={<DraftPane key={id} saved={draft} />}
-        />
-      ) : (
-        <OnePane key={id} draft={draft} width={width} />
-      )}
+      <HandheldScans onCode={scan}>
+        <DraftSwitcher onSwitch={show} />
+        {isWide ? (
+          <Panes
+            fixed="end"
+            width={ORDER_PANE_WIDTH}
+            start={products}
+            end={order}
+          />
+        ) : (
+          <OnePane key={id} draft={draft} products={products} order={order} />
+        )}
+      </HandheldScans>
+      {sheet === 'paste' && <PasteSheet orderId={id} onClose={closeSheet} />}
     </Screen>
   );
 }

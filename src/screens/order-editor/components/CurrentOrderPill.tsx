@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Order} from '../../../../models/order';
+import {type Action, Button} from '../../../components/Button';
 import {TotalPill} from '../../../components/TotalPill';
 import {
   selectCurrentDraft,
@@ -14,11 +15,14 @@ import {useAppSelector} from '../../../hooks/useStore';
 interface PillProps {
   /** Opens the editor unless given. */
   onReview?: () => void;
+  /** Only a button, which stands in place and covers nothing. */
+  isCompact?: boolean;
 }
 
 function DraftPill({
   draft,
   onReview,
+  isCompact,
 }: PillProps & {draft: Order}): ReactElement {
   const {t} = useTranslation();
   const money = useMoney();
@@ -27,17 +31,23 @@ function DraftPill({
     selectCustomerNameOf(state, draft),
   );
   const {id: orderId, lines, total} = usePricedToday(draft);
-  return (
+  const review: Action = {
+    label: t('editor.review'),
+    icon: 'cart-outline',
+    onPress:
+      onReview ?? (() => navigation.navigate('Order', {orderId}, {pop: true})),
+  };
+  return isCompact ? (
+    <Button
+      {...review}
+      label={t('editor.reviewTotal', {total: money(total)})}
+      isSmall
+    />
+  ) : (
     <TotalPill
       caption={`${t('orders.rows', {count: lines.length})} · ${customerName}`}
       amount={money(total)}
-      action={{
-        label: t('editor.review'),
-        icon: 'cart-outline',
-        onPress:
-          onReview ??
-          (() => navigation.navigate('Order', {orderId}, {pop: true})),
-      }}
+      action={review}
     />
   );
 }

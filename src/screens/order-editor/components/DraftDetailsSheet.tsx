@@ -47,6 +47,8 @@ export function DraftDetailsSheet({
     set(fields);
   }
 
+  const cancelsTooEarly =
+    draft.cancelDate && draft.shipDate && draft.cancelDate < draft.shipDate;
   const shipTos =
     customer?.shipAddresses.map(address => addressLines(address).join(', ')) ??
     [];
@@ -92,6 +94,17 @@ export function DraftDetailsSheet({
           value={draft.shipDate}
           onChange={shipDate => set({shipDate})}
         />
+        <DateField
+          label={t('orders.cancelDate')}
+          isOptional
+          error={
+            cancelsTooEarly ? t('editor.cancelsBeforeShipping') : undefined
+          }
+          value={draft.cancelDate}
+          onChange={cancelDate => set({cancelDate})}
+        />
+      </FieldRow>
+      <FieldRow>
         <SelectField
           label={t('orders.terms')}
           noneLabel={t('editor.noTerms')}
@@ -99,14 +112,14 @@ export function DraftDetailsSheet({
           value={draft.paymentTermId}
           onChange={paymentTermId => set({paymentTermId, terms: undefined})}
         />
+        <TextField
+          label={t('orders.poNumber')}
+          maxLength={LIMITS.code}
+          value={typed.poNumber}
+          onChange={poNumber => type({poNumber})}
+          {...CODE_TYPING}
+        />
       </FieldRow>
-      <TextField
-        label={t('orders.poNumber')}
-        maxLength={LIMITS.code}
-        value={typed.poNumber}
-        onChange={poNumber => type({poNumber})}
-        {...CODE_TYPING}
-      />
       <TextField
         label={t('orders.notes')}
         hint={t('editor.detailsAreSaved')}

@@ -27,6 +27,8 @@ export function DraftHeader({draft}: {draft: Order}): ReactElement {
     draft.shipDate
       ? t('editor.shipOn', {day: formatDay(draft.shipDate)})
       : t('editor.asap'),
+    draft.cancelDate &&
+      t('editor.cancelBy', {day: formatDay(draft.cancelDate)}),
     terms?.label ?? t('editor.noTerms'),
     draft.poNumber && t('editor.po', {number: draft.poNumber}),
   ];
@@ -41,7 +43,7 @@ export function DraftHeader({draft}: {draft: Order}): ReactElement {
       <TouchableCard
         aria-label={t('editor.detailsOf', {name: customerName})}
         onPress={() => setEditing(true)}
-        className="flex-row items-center gap-3 px-4 py-3">
+        className="flex-row items-center gap-3 px-4 py-2">
         <View className="flex-1">
           <Text variant="label" tone="primary">
             {`${t(`orders.types.${draft.type}`)} ${shortReference(draft.id)}`}

@@ -1,12 +1,20 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Order} from '../../../../models/order';
+import type {OrderProblem} from '../../../../models/reason';
 import {draftBlockers, rowMoves} from '../../../../rules/order-checks';
 import {Notice} from '../../../components/Notice';
 import {selectPriceList} from '../../../features/products/products.selectors';
 import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector, useRecord} from '../../../hooks/useStore';
 import {wordProblems, wordReason} from '../../../utils/problem-wording';
+
+// The empty list and the bars toward the minimums say these, until Submit is refused.
+const TOLD_ELSEWHERE: OrderProblem['code'][] = [
+  'noRows',
+  'belowMinimumAmount',
+  'belowMinimumQty',
+];
 
 interface DraftNoticesProps {
   saved: Order;
@@ -33,7 +41,7 @@ export function DraftNotices({
     money,
   ).filter(move => !returned.includes(move));
   const blockers = draftBlockers(prices, priced, customer).filter(
-    ({code}) => wasBlocked || code !== 'noRows',
+    ({code}) => wasBlocked || !TOLD_ELSEWHERE.includes(code),
   );
   return (
     <>

@@ -1,62 +1,53 @@
-import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type FlatList, StyleSheet, View} from 'react-native';
 import type {Order, OrderLine} from '../../../../models/order';
-import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {FootBar} from '../../../components/FootBar';
 import {List} from '../../../components/List';
-import {useDevice} from '../../../context/device.context';
-import {useOverlays} from '../../../context/overlays.context';
-import {editDraft, submitDraft} from '../../../features/orders/orders.thunks';
-import {useAttempt} from '../../../hooks/useAttempt';
-import {usePricedToday} from '../../../hooks/useCurrentOrder';
+import {useCurrentSale, usePricedToday} from '../../../hooks/useCurrentOrder';
 import {ConvertButton} from '../../orders/components/ConvertButton';
 import {Totals} from '../../orders/components/Totals';
+import {DraftActions} from './DraftActions';
 import {DraftHeader} from './DraftHeader';
 import {DraftNotices} from './DraftNotices';
 import {DraftRow} from './DraftRow';
+import {Minimums} from './Minimums';
+import {ReorderNotice} from './ReorderNotice';
+import {ReorderOffer} from './ReorderOffer';
+import {RowNoteSheet} from './RowNoteSheet';
+import {SignatureSheet} from './SignatureSheet';
 
 const keyOf = (row: OrderLine): string => row.productId;
 
+interface DraftPaneProps {
+  saved: Order;
+  onPaste: () => void;
+}
+
 /** The order being written: its header, its rows, and its total above Save and Submit. */
-export function DraftPane({saved}: {saved: Order}): ReactElement {
+export function DraftPane({saved, onPaste}: DraftPaneProps): ReactElement {
   const {t} = useTranslation();
-  const attempt = useAttempt();
-  const navigation = useNavigation();
-  const {notifications} = useDevice();
-  const {toast} = useOverlays();
   const draft = usePricedToday(saved);
+  const sale = useCurrentSale();
   const {id: orderId} = draft;
   const [wasBlocked, setBlocked] = useState(false);
+  const [isSigning, setSigning] = useState(false);
+  const [noted, setNoted] = useState<OrderLine>();
   const list = useRef<FlatList<OrderLine>>(null);
   // The row just added is the one that the rep wants to see.
   const newestFirst = useMemo(() => [...draft.lines].reverse(), [draft.lines]);
   const renderRow = useCallback(
-    (row: OrderLine) => <DraftRow orderId={orderId} row={row} />,
-    [orderId],
+    (row: OrderLine) => (
+      <DraftRow orderId={orderId} row={row} sale={sale} onEditNote={setNoted} />
+    ),
+    [orderId, sale],
   );
-
-  const save = (): Promise<void> =>
-    attempt(
-      editDraft(orderId, same => same),
-      () => {
-        toast({message: t('editor.draftSaved')});
-        navigation.goBack();
-      },
-    );
-
-  const submit = (): Promise<void> =>
-    attempt(submitDraft(orderId), blockers => {
-      if (blockers.length === 0) {
-        // The moment at which being told of the result is plainly of use.
-        notifications.askPermission();
-      } else {
-        setBlocked(true);
-        list.current?.scrollToOffset({offset: 0});
-      }
-    });
+  const sign = useCallback(() => setSigning(true), []);
+  const showBlockers = useCallback(() => {
+    setBlocked(true);
+    list.current?.scrollToOffset({offset: 0});
+  }, []);
 
   return (
     <View role="region" aria-label={t('editor.panes.order')} className="flex-1">
@@ -76,6 +67,9 @@ export function DraftPane({saved}: {saved: Order}): ReactElement {
               priced={draft}
               wasBlocked={wasBlocked}
             />
+            <ReorderNotice orderId={orderId} />
+            <Minimums draft={draft} />
+            {draft.lines.length === 0 && <ReorderOffer orderId={orderId} />}
           </View>
         }
         empty={
@@ -83,21 +77,38 @@ export function DraftPane({saved}: {saved: Order}): ReactElement {
             icon="cart-outline"
             title={t('editor.emptyTitle')}
             message={t('editor.emptyMessage')}
+            action={{
+              label: t('paste.title'),
+              icon: 'content-paste',
+              onPress: onPaste,
+            }}
           />
         }
       />
       <FootBar>
         <Totals order={draft} />
-        <View className="flex-row gap-3">
-          <Button label={t('editor.saveDraft')} kind="tinted" onPress={save} />
-          <Button
-            label={t('editor.submit')}
-            icon="send"
-            grow
-            onPress={submit}
-          />
-        </View>
+        <DraftActions
+          orderId={orderId}
+          isSigned={draft.signature !== undefined}
+          onSign={sign}
+          onBlocked={showBlockers}
+        />
       </FootBar>
+      {isSigning && (
+        // A scan can change the order under the buyer's pen; then they sign afresh.
+        <SignatureSheet
+          key={draft.total}
+          draft={draft}
+          onClose={() => setSigning(false)}
+        />
+      )}
+      {noted && (
+        <RowNoteSheet
+          orderId={orderId}
+          row={noted}
+          onClose={() => setNoted(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -3,50 +3,44 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {OrderLine} from '../../../../models/order';
-import type {Product} from '../../../../models/product';
 import {withoutRow, withRowRestored} from '../../../../rules/drafts';
-import {exceedsStock} from '../../../../rules/stock';
+import type {Sale} from '../../../../rules/price-list';
 import {IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
 import {Stepper} from '../../../components/Stepper';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useOverlays} from '../../../context/overlays.context';
 import {editDraft} from '../../../features/orders/orders.thunks';
-import {selectLastSyncAt} from '../../../features/sync/sync.slice';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {useSetQuantity} from '../../../hooks/useCurrentOrder';
+import {useLayout} from '../../../hooks/useLayout';
 import {useMoney} from '../../../hooks/useMoney';
-import {useAppSelector, useRecord} from '../../../hooks/useStore';
-import {formatMoment} from '../../../utils/format';
+import {useRecord} from '../../../hooks/useStore';
 import {RowDiscount} from '../../orders/components/RowDiscount';
+import {RowNote} from '../../orders/components/RowNote';
+import {ProductPicture} from '../../products/components/ProductPicture';
+import {BreakHint} from './BreakHint';
+import {StockWarning} from './StockWarning';
 
-function StockWarning({product}: {product: Product}): ReactElement {
-  const {t} = useTranslation();
-  const lastSyncAt = useAppSelector(selectLastSyncAt);
-  const when = lastSyncAt ? formatMoment(lastSyncAt) : '';
-  return (
-    <View className="flex-row items-center gap-1.5 pt-2">
-      <Icon name="alert-outline" size={16} tone="warning" />
-      <Text variant="small" tone="warning" className="flex-1">
-        {t('editor.overStock', {count: Math.max(product.stockQty, 0), when})}
-      </Text>
-    </View>
-  );
+interface DraftRowProps {
+  orderId: string;
+  row: OrderLine;
+  sale: Sale;
+  onEditNote: (row: OrderLine) => void;
 }
 
 export const DraftRow = memo(function DraftRowCard({
   orderId,
   row,
-}: {
-  orderId: string;
-  row: OrderLine;
-}): ReactElement {
+  sale,
+  onEditNote,
+}: DraftRowProps): ReactElement {
   const {t} = useTranslation();
   const money = useMoney();
   const attempt = useAttempt();
   const navigation = useNavigation();
+  const {isCompact} = useLayout();
   const {toast} = useOverlays();
   const setQuantity = useSetQuantity(orderId);
   const {productId} = row;
@@ -71,28 +65,45 @@ export const DraftRow = memo(function DraftRowCard({
     );
   }
 
+  const each = t('products.each', {price: money(row.unitPrice)});
+  const hint = product && (
+    <BreakHint
+      product={product}
+      row={row}
+      sale={sale}
+      onApply={qty => setQuantity(product, qty)}
+    />
+  );
   return (
-    <Card role="group" aria-label={name} className="px-3 pb-3 pt-1">
+    <Card role="group" aria-label={name} className="gap-1 p-2">
       <Touchable
         onPress={() => navigation.navigate('Product', {productId})}
-        className="min-h-11 flex-row items-center gap-3">
-        <Text variant="row" numberOfLines={2} className="flex-1">
-          {name}
-        </Text>
-        <Text variant="heading" isFigure>
-          {money(row.lineTotal)}
-        </Text>
-      </Touchable>
-      <View className="flex-row items-center gap-1">
+        className="flex-row items-center gap-3 pr-1">
+        <ProductPicture product={product} side={44} />
         <View className="flex-1">
-          <Text variant="small" tone="muted" numberOfLines={1}>
-            {product?.sku ?? row.sku}
+          <Text variant="row" numberOfLines={2}>
+            {name}
           </Text>
-          <Text variant="small">
-            {t('products.each', {price: money(row.unitPrice)})}
+          <Text variant="small" tone="muted">
+            {[product?.sku ?? row.sku, each].filter(Boolean).join(' · ')}
           </Text>
-          <RowDiscount row={row} />
         </View>
+        <View className="items-end">
+          <Text variant="heading" isFigure>
+            {money(row.lineTotal)}
+          </Text>
+          {!isCompact && <RowDiscount row={row} />}
+        </View>
+      </Touchable>
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          {isCompact ? <RowDiscount row={row} /> : hint}
+        </View>
+        <IconButton
+          label={t('editor.noteOn', {name})}
+          icon="note-edit-outline"
+          onPress={() => onEditNote({...row, name})}
+        />
         <IconButton
           label={t('common.removeNamed', {name})}
           icon="trash-can-outline"
@@ -107,9 +118,9 @@ export const DraftRow = memo(function DraftRowCard({
           />
         )}
       </View>
-      {product && exceedsStock(product, row.qty) && (
-        <StockWarning product={product} />
-      )}
+      <RowNote row={row} />
+      {product && <StockWarning product={product} qty={row.qty} />}
+      {isCompact && hint}
     </Card>
   );
 });

@@ -8,6 +8,7 @@ import {Button, IconButton} from '../../../components/Button';
 import {Chips, type Choice} from '../../../components/Chips';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../context/theme.context';
+import {selectMayShowCustomer} from '../../../features/orders/buyer-view';
 import {draftChosen} from '../../../features/orders/current-order.slice';
 import {
   selectCustomerNameOf,
@@ -19,7 +20,9 @@ import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {NewDraftSheet} from './NewDraftSheet';
 
 function selectChoices(state: RootState): Choice<string>[] {
-  const drafts = selectOpenDrafts(state);
+  const drafts = selectOpenDrafts(state).filter(draft =>
+    selectMayShowCustomer(state, draft.customerId),
+  );
   return drafts.map(draft => {
     const name = selectCustomerNameOf(state, draft);
     const hasTwin = drafts.some(

@@ -5,6 +5,7 @@ import type {Order} from '../../../../models/order';
 import {type OrderStage, stageOf} from '../../../../rules/order-status';
 import {Badge} from '../../../components/Badge';
 import {selectEntry} from '../../../features/records/records.selectors';
+import {selectIsNewBuyerQuote} from '../../../features/sharing/sharing.selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import type {Accent} from '../../../utils/theme';
 
@@ -34,15 +35,23 @@ export function OrderBadges({order}: {order: Order}): ReactElement {
       (selectEntry(state, 'orders', order.id)?.state ?? 'settled') !==
       'settled',
   );
+  const isNew = useAppSelector(state => selectIsNewBuyerQuote(state, order.id));
   return (
     <View className="shrink flex-row gap-1.5">
-      <StageBadge order={order} />
+      {isNew ? (
+        <Badge label={t('orders.unopened')} accent="warning" icon="star" />
+      ) : (
+        <StageBadge order={order} />
+      )}
       {isUnsynced && order.status !== 'pendingSync' && (
         <Badge
           label={t('orders.notSynced')}
           accent="warning"
           icon="cloud-upload-outline"
         />
+      )}
+      {order.recovered && (
+        <Badge label={t('orders.recovered')} accent="warning" />
       )}
       {order.source === 'buyerCatalog' && (
         <Badge label={t('orders.fromBuyer')} accent="success" />

@@ -15,12 +15,15 @@ export const ORDER_CARD_HEIGHT = 96;
 interface OrderCardProps {
   order: Order;
   isChosen?: boolean;
+  /** Stands in place of the number of rows. */
+  aside?: string;
   onPress: (order: Order) => void;
 }
 
 export const OrderCard = memo(function Card({
   order,
   isChosen,
+  aside,
   onPress,
 }: OrderCardProps): ReactElement {
   const {t} = useTranslation();
@@ -43,8 +46,8 @@ export const OrderCard = memo(function Card({
       </Text>
       <View className="flex-row items-center justify-between gap-3 pt-1">
         <OrderBadges order={order} />
-        <Text variant="small" tone="muted">
-          {t('orders.rows', {count: order.lines.length})}
+        <Text variant="small" tone="muted" numberOfLines={1} className="shrink">
+          {aside ?? t('orders.rows', {count: order.lines.length})}
         </Text>
       </View>
     </TouchableCard>

@@ -13,9 +13,12 @@ import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
 import {useRecord} from '../../../hooks/useStore';
 import {formatDay} from '../../../utils/format';
+import {OrderMailNotes} from '../../sharing/components/OrderMailNotes';
 import {ConvertButton} from './ConvertButton';
 import {OrderBadges} from './OrderBadges';
 import {formatOrderDay} from './OrderFigures';
+import {ReorderButton} from './ReorderButton';
+import {SignatureCard} from './SignatureCard';
 
 const onEnvelope = (address: Address | undefined): string | undefined =>
   address && addressLines(address).join('\n');
@@ -53,6 +56,7 @@ function OrderLinks({order}: {order: Order}): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
       <ConvertButton quote={order} />
+      <ReorderButton order={order} />
       {successor && (
         <Button
           label={t('orders.openOrder', {label: orderLabel(successor)})}
@@ -92,12 +96,17 @@ export function OrderHead({order}: {order: Order}): ReactElement {
         <OrderBadges order={order} />
       </View>
       <StatusNotice order={order} />
+      <OrderMailNotes order={order} />
       <OrderLinks order={order} />
       <Card className="p-4">
         <Facts
           facts={[
             [t('orders.date'), formatOrderDay(order)],
             [t('orders.shipDate'), order.shipDate && formatDay(order.shipDate)],
+            [
+              t('orders.cancelDate'),
+              order.cancelDate && formatDay(order.cancelDate),
+            ],
             [t('orders.terms'), order.terms?.label],
             [t('orders.poNumber'), order.poNumber],
             [t('orders.rep'), order.repName],
@@ -108,6 +117,7 @@ export function OrderHead({order}: {order: Order}): ReactElement {
           ]}
         />
       </Card>
+      {order.signature && <SignatureCard signature={order.signature} />}
     </View>
   );
 }

@@ -9,10 +9,12 @@ import {FootBar} from '../../../components/FootBar';
 import {List} from '../../../components/List';
 import {Text} from '../../../components/Text';
 import {selectCopySources} from '../../../features/orders/orders.selectors';
+import {useMarkQuoteSeen} from '../../../hooks/useMarkQuoteSeen';
 import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector} from '../../../hooks/useStore';
 import {OrderHead} from './OrderHead';
 import {RowDiscount} from './RowDiscount';
+import {RowNote} from './RowNote';
 import {Totals} from './Totals';
 
 function ReadOnlyRow({row}: {row: OrderLine}): ReactElement {
@@ -26,6 +28,7 @@ function ReadOnlyRow({row}: {row: OrderLine}): ReactElement {
           {`${row.sku} · ${t('orders.timesPrice', {qty: row.qty, price: money(row.unitPrice)})}`}
         </Text>
         <RowDiscount row={row} />
+        <RowNote row={row} />
       </View>
       <Text variant="heading" isFigure>
         {money(row.lineTotal)}
@@ -46,6 +49,7 @@ export function OrderView({
   children,
 }: OrderViewProps): ReactElement {
   const {t} = useTranslation();
+  useMarkQuoteSeen(stored.id);
   const sources = useAppSelector(
     state => selectCopySources(state, stored),
     shallowEqual,

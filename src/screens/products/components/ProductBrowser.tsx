@@ -1,6 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import {
   memo,
   type ReactElement,
+  type ReactNode,
+  useCallback,
   useDeferredValue,
   useEffect,
   useMemo,
@@ -10,10 +13,13 @@ import {
 import {useTranslation} from 'react-i18next';
 import {type FlatList, View} from 'react-native';
 import type {Product} from '../../../../models/product';
-import {Chips} from '../../../components/Chips';
-import {EmptyState, NoMatches} from '../../../components/EmptyState';
+import {IconButton} from '../../../components/Button';
+import {Chip, Chips} from '../../../components/Chips';
+import {NoMatches} from '../../../components/EmptyState';
 import {List} from '../../../components/List';
 import {SearchField} from '../../../components/SearchField';
+import {pictureGridSwitched} from '../../../features/orders/current-order.slice';
+import {selectPurchases} from '../../../features/orders/reorders';
 import {
   searchProducts,
   selectLinesByName,
@@ -23,59 +29,99 @@ import {
   useCurrentDraftId,
   useCurrentSale,
 } from '../../../hooks/useCurrentOrder';
-import {useAppSelector} from '../../../hooks/useStore';
-import {PRODUCT_ROW_HEIGHTS, ProductRow} from './ProductRow';
+import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {arrangeProducts} from '../arrange-products';
+import {NoProducts} from './NoProducts';
+import {ProductRow} from './ProductRow';
 
-const WIDTH_WITH_STEPPER = 560;
-const WIDTH_WITHOUT = 400;
+interface ProductBrowserProps {
+  /** Of the space that it fills. */
+  width: number;
+  /** Further buttons beside the search field. */
+  children?: ReactNode;
+}
 
-/** Search, the line filter and the products, for a space that is `width` wide. */
+/** Search, the filters, and the products as rows or as a grid of pictures. */
 export const ProductBrowser = memo(function Browser({
   width,
-}: {
-  width: number;
-}): ReactElement {
+  children,
+}: ProductBrowserProps): ReactElement {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const products = useAppSelector(selectProductsOnSale);
   const lines = useAppSelector(selectLinesByName).filter(line => line.active);
+  const purchases = useAppSelector(selectPurchases);
+  const isGrid = useAppSelector(state => state.currentOrder.showsPictureGrid);
   const orderId = useCurrentDraftId();
   const sale = useCurrentSale();
   const [lineId, setLineId] = useState<string>();
+  const [wantsBought, setWantsBought] = useState(false);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
   const list = useRef<FlatList<Product>>(null);
+  const bought = wantsBought && purchases.size > 0 ? purchases : undefined;
 
-  const found = useMemo(
+  const filtered = useMemo(
     () =>
-      searchProducts(
-        lineId ? products.filter(it => it.lineId === lineId) : products,
-        query,
-      ),
-    [products, lineId, query],
+      lineId || bought
+        ? products.filter(
+            it =>
+              (!lineId || it.lineId === lineId) &&
+              (!bought || bought.has(it.id)),
+          )
+        : products,
+    [products, lineId, bought],
+  );
+  const found = useMemo(
+    () => searchProducts(filtered, query),
+    [filtered, query],
   );
   useEffect(
     () => list.current?.scrollToOffset({offset: 0, animated: false}),
-    [lineId, query],
+    [lineId, wantsBought, query],
+  );
+  const {shape, ...grid} = arrangeProducts(
+    width,
+    isGrid,
+    orderId !== undefined,
+  );
+  const renderRow = useCallback(
+    (product: Product) => (
+      <ProductRow
+        product={product}
+        sale={sale}
+        orderId={orderId}
+        shape={shape}
+      />
+    ),
+    [sale, orderId, shape],
   );
 
   if (products.length === 0) {
-    return (
-      <EmptyState
-        icon="tag-multiple-outline"
-        title={t('products.emptyTitle')}
-        message={t('products.emptyMessage')}
-      />
-    );
+    return <NoProducts />;
   }
-  const isStacked = orderId !== undefined && width < WIDTH_WITH_STEPPER;
   return (
     <View className="flex-1">
       <View className="px-4 pb-1 pt-3">
         <SearchField
           label={t('products.search')}
           value={typed}
-          onChange={setTyped}
-        />
+          onChange={setTyped}>
+          <IconButton
+            label={t(isGrid ? 'products.showList' : 'products.showGrid')}
+            icon={isGrid ? 'view-agenda-outline' : 'view-grid-outline'}
+            kind="tinted"
+            onPress={() => dispatch(pictureGridSwitched(!isGrid))}
+          />
+          {children}
+          <IconButton
+            label={t('scanner.open')}
+            icon="barcode-scan"
+            kind="filled"
+            onPress={() => navigation.navigate('Scanner')}
+          />
+        </SearchField>
       </View>
       <Chips
         label={t('products.lineFilter')}
@@ -84,24 +130,24 @@ export const ProductBrowser = memo(function Browser({
           ...lines.map(line => ({value: line.id, label: line.name})),
         ]}
         value={lineId}
-        onChange={setLineId}
-      />
-      <List
-        ref={list}
-        items={found}
-        columns={Math.max(
-          1,
-          Math.floor(width / (orderId ? WIDTH_WITH_STEPPER : WIDTH_WITHOUT)),
-        )}
-        rowHeight={PRODUCT_ROW_HEIGHTS[isStacked ? 'stacked' : 'flat']}
-        renderRow={product => (
-          <ProductRow
-            product={product}
-            sale={sale}
-            orderId={orderId}
-            isStacked={isStacked}
+        onChange={setLineId}>
+        {purchases.size > 0 && (
+          <Chip
+            role="checkbox"
+            label={t('reorder.boughtBefore')}
+            icon="history"
+            isChosen={wantsBought}
+            onPress={() => setWantsBought(!wantsBought)}
           />
         )}
+      </Chips>
+      <List
+        key={shape}
+        ref={list}
+        items={found}
+        {...grid}
+        {...(isGrid && {initialNumToRender: 2, maxToRenderPerBatch: 2})}
+        renderRow={renderRow}
         empty={<NoMatches />}
       />
     </View>

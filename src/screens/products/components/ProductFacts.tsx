@@ -9,6 +9,7 @@ import {selectLastSyncAt} from '../../../features/sync/sync.slice';
 import {useCurrentSale} from '../../../hooks/useCurrentOrder';
 import {useAppSelector, useRecord} from '../../../hooks/useStore';
 import {formatMoment} from '../../../utils/format';
+import {LastPurchase} from './LastPurchase';
 import {PriceBreaks} from './PriceBreaks';
 import {ProductPromotions} from './ProductPromotions';
 import {StockBadge} from './StockBadge';
@@ -34,6 +35,7 @@ export function ProductFacts({product}: {product: Product}): ReactElement {
           {name}
         </Text>
         <Text tone="muted" selectable>{`${sku} · ${packing}`}</Text>
+        <LastPurchase productId={product.id} />
       </View>
       {description ? <Text selectable>{description}</Text> : null}
       <PriceBreaks product={product} sale={sale} />

@@ -5,12 +5,13 @@ import type {Sale} from '../../../../rules/price-list';
 import {bestFirst, isOpenTo, isRunning} from '../../../../rules/promotions';
 import {RowGroup, Section} from '../../../components/Card';
 import {Row} from '../../../components/Row';
+import {selectIsBuyerView} from '../../../features/orders/buyer-view';
 import {selectPriceList} from '../../../features/products/products.selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import {formatDay} from '../../../utils/format';
 import {PromotionBadge} from './PromotionBadge';
 
-/** Those open to the current order's customer or, with no order open, all that are running. */
+/** Those open to the current order's customer or, with no order open and no buyer looking, all that are running. */
 export function ProductPromotions({
   product,
   sale,
@@ -20,12 +21,11 @@ export function ProductPromotions({
 }): ReactElement | null {
   const {t} = useTranslation();
   const {customerId, day} = sale;
+  const showsAll = !useAppSelector(selectIsBuyerView) && !customerId;
   const promotions = (
     useAppSelector(selectPriceList).promotionsByProduct.get(product.id) ?? []
   )
-    .filter(
-      it => isRunning(it, day) && (!customerId || isOpenTo(it, customerId)),
-    )
+    .filter(it => isRunning(it, day) && (showsAll || isOpenTo(it, customerId)))
     .sort(bestFirst);
   if (promotions.length === 0) {
     return null;

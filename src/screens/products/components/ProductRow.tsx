@@ -6,7 +6,6 @@ import type {Product} from '../../../../models/product';
 import type {Sale} from '../../../../rules/price-list';
 import {priceRow} from '../../../../rules/pricing';
 import {Card} from '../../../components/Card';
-import {IconTile} from '../../../components/Icon';
 import {Stepper} from '../../../components/Stepper';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -18,41 +17,70 @@ import {
 } from '../../../hooks/useCurrentOrder';
 import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector} from '../../../hooks/useStore';
+import {LastPurchase} from './LastPurchase';
+import {ProductPicture} from './ProductPicture';
 import {PromotionBadge} from './PromotionBadge';
 import {StockBadge} from './StockBadge';
 
-export const PRODUCT_ROW_HEIGHTS = {flat: 92, stacked: 148};
+/** `stacked` is a row too narrow for its stepper to stand beside the name; `tile` is for the picture grid. */
+export type ProductShape = 'flat' | 'stacked' | 'tile';
 
 interface ProductRowProps {
   product: Product;
   sale: Sale;
   /** With an order open, the row has a stepper. */
   orderId: string | undefined;
-  /** Too narrow for the stepper to stand beside the name. */
-  isStacked: boolean;
+  shape: ProductShape;
 }
+
+const About = memo(function AboutProduct({
+  product,
+  percentOff,
+}: {
+  product: Product;
+  percentOff: string | undefined;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {name, sku, casePack} = product;
+  return (
+    <>
+      <Text variant="row" numberOfLines={1}>
+        {name}
+      </Text>
+      <Text variant="small" tone="muted" numberOfLines={1}>
+        {casePack > 1
+          ? `${sku} · ${t('products.caseOf', {count: casePack})}`
+          : sku}
+      </Text>
+      <View className="flex-row gap-1.5 py-0.5">
+        <StockBadge product={product} />
+        {percentOff && <PromotionBadge percentOff={percentOff} />}
+      </View>
+      <LastPurchase productId={product.id} />
+    </>
+  );
+});
 
 export const ProductRow = memo(function ProductRowCard({
   product,
   sale,
   orderId,
-  isStacked,
+  shape,
 }: ProductRowProps): ReactElement {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const money = useMoney();
   const navigation = useNavigation();
   const qty = useQuantityOnOrder(product.id);
   const setQuantity = useSetQuantity(orderId ?? '');
-  const {name, sku, casePack} = product;
   const {unitPrice, percentOff} = priceRow(
     useAppSelector(selectPriceList),
     product,
     qty || 1,
     sale,
   );
+  const isTile = shape === 'tile';
   const price = (
-    <Text variant="heading" isFigure>
+    <Text variant="heading" isFigure={!isTile} numberOfLines={1}>
       {money(unitPrice)}
     </Text>
   );
@@ -61,36 +89,27 @@ export const ProductRow = memo(function ProductRowCard({
     <Card
       style={[
         styles.card,
-        !isStacked && styles.flat,
+        shape === 'flat' && styles.flatCard,
         qty > 0 && {borderColor: colors.primary},
       ]}>
       <Touchable
         onPress={() => navigation.navigate('Product', {productId: product.id})}
-        style={styles.about}>
-        <IconTile name="package-variant-closed" size={68} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="row" numberOfLines={1}>
-            {name}
-          </Text>
-          <Text variant="small" tone="muted" numberOfLines={1}>
-            {casePack > 1
-              ? `${sku} · ${t('products.caseOf', {count: casePack})}`
-              : sku}
-          </Text>
-          <View className="flex-row gap-1.5 pt-0.5">
-            <StockBadge product={product} />
-            {percentOff && <PromotionBadge percentOff={percentOff} />}
-          </View>
+        style={isTile ? styles.above : styles.beside}>
+        <ProductPicture product={product} side={isTile ? undefined : 82} />
+        <View style={isTile ? styles.caption : styles.card}>
+          {isTile && price}
+          <About product={product} percentOff={percentOff} />
         </View>
-        {!isStacked && price}
+        {shape === 'flat' && price}
       </Touchable>
       {orderId && (
-        <View style={[styles.ordering, isStacked && styles.orderingBelow]}>
-          {isStacked && price}
+        <View style={[styles.ordering, styles[shape]]}>
+          {shape === 'stacked' && price}
           <Stepper
-            name={name}
+            name={product.name}
             qty={qty}
-            casePack={casePack}
+            casePack={product.casePack}
+            grow={isTile}
             onChange={next => setQuantity(product, next)}
           />
         </View>
@@ -101,20 +120,23 @@ export const ProductRow = memo(function ProductRowCard({
 
 const styles = StyleSheet.create({
   card: {flex: 1},
-  flat: {flexDirection: 'row'},
-  about: {
+  flatCard: {flexDirection: 'row'},
+  beside: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingLeft: 11,
+    paddingLeft: 6,
     paddingRight: 14,
   },
+  above: {flex: 1, padding: 6},
+  caption: {paddingHorizontal: 4, paddingTop: 8},
   ordering: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingRight: 11,
   },
-  orderingBelow: {paddingLeft: 14, paddingBottom: 8},
+  flat: {paddingRight: 11},
+  stacked: {paddingLeft: 14, paddingRight: 6, paddingBottom: 6},
+  tile: {paddingHorizontal: 6, paddingBottom: 6},
 });

@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import type {Product} from '../../../../models/product';
 import {type StockLevel, stockLevel} from '../../../../rules/stock';
 import {Badge} from '../../../components/Badge';
+import {selectIsBuyerView} from '../../../features/orders/buyer-view';
+import {useAppSelector} from '../../../hooks/useStore';
 import type {Accent} from '../../../utils/theme';
 
 const ACCENTS: Record<StockLevel, Accent> = {
@@ -14,9 +16,10 @@ const ACCENTS: Record<StockLevel, Accent> = {
 export function StockBadge({product}: {product: Product}): ReactElement {
   const {t} = useTranslation();
   const level = stockLevel(product);
+  const wording = useAppSelector(selectIsBuyerView) ? 'roughStock' : 'stock';
   return (
     <Badge
-      label={t(`products.stock.${level}`, {count: product.stockQty})}
+      label={t(`products.${wording}.${level}`, {count: product.stockQty})}
       accent={ACCENTS[level]}
     />
   );
