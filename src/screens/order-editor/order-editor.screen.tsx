@@ -3,10 +3,11 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import {type ReactElement, useCallback, useState} from 'react';
+import {memo, type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import type {Order} from '../../../models/order';
+import {IconButton} from '../../components/Button';
 import type {MenuAction} from '../../components/OverflowMenu';
 import {Panes} from '../../components/Page';
 import {Segments} from '../../components/Segments';
@@ -17,6 +18,7 @@ import {deleteDraft} from '../../features/orders/orders.thunks';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppDispatch} from '../../hooks/useStore';
+import {PdfSheet} from '../documents/components/PdfSheet';
 import {ProductBrowser} from '../products/components/ProductBrowser';
 import {HandheldScans} from '../scanner/components/HandheldScans';
 import {useToastedScan} from '../scanner/useToastedScan';
@@ -29,6 +31,25 @@ const ORDER_PANE_WIDTH = 450;
 const PANES = ['products', 'order'] as const;
 
 type Pane = (typeof PANES)[number];
+
+const ProductsPane = memo(function Products({
+  width,
+}: {
+  width: number;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ProductBrowser width={width}>
+      <IconButton
+        label={t('editor.fromCatalog')}
+        icon="book-open-page-variant-outline"
+        kind="tinted"
+        onPress={() => navigation.navigate('Catalogs')}
+      />
+    </ProductBrowser>
+  );
+});
 
 /** With room for one pane only, the products and the order take turns. */
 function OnePane(
@@ -79,7 +100,7 @@ export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
   const {width} = useWindowDimensions();
   const {id} = draft;
   const scan = useToastedScan();
-  const [sheet, setSheet] = useState<'paste'>();
+  const [sheet, setSheet] = useState<'paste' | 'pdf'>();
   const paste = (): void => setSheet('paste');
   const closeSheet = (): void => setSheet(undefined);
 
@@ -108,6 +129,11 @@ export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
   const menu: MenuAction[] = [
     {label: t('paste.title'), icon: 'content-paste', onPress: paste},
     {
+      label: t('documents.shareOrPrint'),
+      icon: 'file-pdf-box',
+      onPress: () => setSheet('pdf'),
+    },
+    {
       label: t('editor.deleteDraft'),
       icon: 'trash-can-outline',
       isDestructive: true,
@@ -116,7 +142,7 @@ export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
   ];
 
   const products = (
-    <ProductBrowser width={isWide ? width - ORDER_PANE_WIDTH : width} />
+    <ProductsPane width={isWide ? width - ORDER_PANE_WIDTH : width} />
   );
   const order = <DraftPane key={id} saved={draft} onPaste={paste} />;
   return (
@@ -135,6 +161,7 @@ export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
         )}
       </HandheldScans>
       {sheet === 'paste' && <PasteSheet orderId={id} onClose={closeSheet} />}
+      {sheet === 'pdf' && <PdfSheet order={draft} onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ import {useAttempt} from '../../../hooks/useAttempt';
 import {useRecord} from '../../../hooks/useStore';
 import {useTermChoices} from '../../../hooks/useTermChoices';
 import {CustomerPicker} from '../../customers/components/CustomerPicker';
+import {ConfirmationField} from '../../documents/components/ConfirmationField';
 
 export function DraftDetailsSheet({
   draft,
@@ -120,6 +121,7 @@ export function DraftDetailsSheet({
           {...CODE_TYPING}
         />
       </FieldRow>
+      <ConfirmationField draft={draft} />
       <TextField
         label={t('orders.notes')}
         hint={t('editor.detailsAreSaved')}

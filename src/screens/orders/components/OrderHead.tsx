@@ -13,6 +13,7 @@ import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
 import {useRecord} from '../../../hooks/useStore';
 import {formatDay} from '../../../utils/format';
+import {PdfButton} from '../../documents/components/PdfButton';
 import {OrderMailNotes} from '../../sharing/components/OrderMailNotes';
 import {ConvertButton} from './ConvertButton';
 import {OrderBadges} from './OrderBadges';
@@ -56,6 +57,7 @@ function OrderLinks({order}: {order: Order}): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
       <ConvertButton quote={order} />
+      <PdfButton order={order} />
       <ReorderButton order={order} />
       {successor && (
         <Button
