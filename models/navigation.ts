@@ -42,6 +42,7 @@ export type RootRoutes = RecordRoutes & {
   Catalog: {catalogId: string; page?: string};
   Admin: NavigatorScreenParams<AdminRoutes> | undefined;
   Promotions: undefined;
+  Scanner: undefined;
   Settings: undefined;
   SyncQueue: undefined;
 };

@@ -56,3 +56,13 @@ export function compareDecimals(a: string, b: string): number {
 }
 
 export const isPositive = (decimal: string): boolean => toUnits(decimal) > 0n;
+
+/** The least quantity that comes to an amount. Infinity for something free. */
+export function quantityWorth(amount: string, unitPrice: string): number {
+  const wanted = toUnits(amount) - CENT / 2n;
+  const price = toUnits(unitPrice);
+  if (wanted <= 0n) {
+    return 0;
+  }
+  return price > 0n ? Number((wanted + price - 1n) / price) : Infinity;
+}

@@ -5,7 +5,7 @@ import {useTheme} from '../context/theme.context';
 import {RADII, SIZES} from '../utils/theme';
 import {IconButton} from './Button';
 import {Icon} from './Icon';
-import {Input} from './Input';
+import {ScanProofInput} from './ScanProofInput';
 
 interface SearchFieldProps {
   label: string;
@@ -29,7 +29,7 @@ export function SearchField({
     <View className="flex-row items-center gap-2">
       <View style={[styles.frame, {backgroundColor: colors.card, borderColor}]}>
         <Icon name="magnify" tone="muted" />
-        <Input
+        <ScanProofInput
           role="searchbox"
           aria-label={label}
           placeholder={label}

@@ -3,6 +3,7 @@ import type {CoreDevice} from './core-device';
 import type {FilePicker, ShareSheet} from './exchange';
 import type {Printing} from './printing';
 import type {VideoViewProps, WatchWheel} from './media';
+import type {Scanning} from './scanning';
 
 export interface Notifications {
   /** Asks at most once. */
@@ -27,6 +28,7 @@ export interface Device extends CoreDevice {
   filePicker: FilePicker;
   shareSheet: ShareSheet;
   printing: Printing;
+  scanning: Scanning;
   DateInput: ComponentType<DateInputProps>;
   VideoView: ComponentType<VideoViewProps>;
   watchWheel?: WatchWheel;

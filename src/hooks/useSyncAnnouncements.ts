@@ -3,6 +3,7 @@ import type {Order} from '../../models/order';
 import {orderLabel} from '../../rules/order-numbers';
 import {useDevice} from '../context/device.context';
 import {type ToastContent, useOverlays} from '../context/overlays.context';
+import {selectIsBuyerView} from '../features/orders/buyer-view';
 import {pushAnswered} from '../features/sync/sync.slice';
 import {i18n} from '../locales';
 import {listen} from '../middleware/listeners';
@@ -80,8 +81,11 @@ export function useSyncAnnouncements(): void {
     const stop = dispatch(
       listen({
         actionCreator: pushAnswered,
-        async effect({payload}) {
-          const news = newsOf(payload);
+        async effect({payload}, {getState}) {
+          // The details name customers.
+          const news = newsOf(payload).map(item =>
+            selectIsBuyerView(getState()) ? {...item, detail: undefined} : item,
+          );
           news.forEach(item => toast(item));
           await Promise.all(
             news.map(item =>

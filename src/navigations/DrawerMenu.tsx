@@ -21,7 +21,8 @@ import {
 } from '../features/session/session.selectors';
 import {useAppSelector} from '../hooks/useStore';
 import {RADII} from '../utils/theme';
-import {TAB_LIST} from './tab-list';
+import {useIsOffered} from './BuyerCurtain';
+import {useTabList} from './tab-list';
 
 function DrawerHead(): ReactElement {
   const {t} = useTranslation();
@@ -68,25 +69,27 @@ export function DrawerMenu({
   const {bottom, left} = useSafeAreaInsets();
   const isClosed = useDrawerStatus() === 'closed';
   const isManager = useAppSelector(selectIsManager);
+  const isOffered = useIsOffered();
 
   const link = (
     label: string,
     icon: IconName,
     screen: keyof RootRoutes,
     params?: object,
-  ): ReactElement => (
-    <Touchable
-      key={label}
-      tabIndex={isClosed ? -1 : 0}
-      onPress={() => {
-        navigation.navigate('Main', {screen, params, pop: true});
-        navigation.closeDrawer();
-      }}
-      style={styles.link}>
-      <IconTile name={icon} size={36} />
-      <Text variant="row">{label}</Text>
-    </Touchable>
-  );
+  ): ReactElement | false =>
+    isOffered(screen) && (
+      <Touchable
+        key={label}
+        tabIndex={isClosed ? -1 : 0}
+        onPress={() => {
+          navigation.navigate('Main', {screen, params, pop: true});
+          navigation.closeDrawer();
+        }}
+        style={styles.link}>
+        <IconTile name={icon} size={36} />
+        <Text variant="row">{label}</Text>
+      </Touchable>
+    );
 
   return (
     <ScrollView
@@ -94,7 +97,7 @@ export function DrawerMenu({
       contentContainerStyle={{paddingBottom: bottom}}>
       <DrawerHead />
       <View className="gap-1 p-3" style={{marginLeft: left}}>
-        {TAB_LIST.map(({name, title, icon}) =>
+        {useTabList().map(({name, title, icon}) =>
           link(t(title), icon, 'Tabs', {screen: name}),
         )}
         {link(t('repPromotions.title'), 'sale-outline', 'Promotions')}

@@ -27,6 +27,7 @@ const ROOT_PATHS = {
   Customer: 'customer/:customerId',
   Admin: ADMIN_PATHS,
   Promotions: 'promotions',
+  Scanner: 'scan',
   Settings: 'settings',
   SyncQueue: 'sync',
 };

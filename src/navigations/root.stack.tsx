@@ -6,6 +6,7 @@ import {CatalogViewerScreen} from '../screens/catalogs/catalog-viewer.screen';
 import {CustomerDetailScreen} from '../screens/customers/customer-detail.screen';
 import {OrderScreen} from '../screens/orders/order.screen';
 import {ProductDetailScreen} from '../screens/products/product-detail.screen';
+import {ScannerScreen} from '../screens/scanner/scanner.screen';
 import {PreferencesScreen} from '../screens/settings/settings.screen';
 import {PromotionListScreen} from '../screens/sharing/promotion-list.screen';
 import {SyncQueueScreen} from '../screens/sync/sync-queue.screen';
@@ -25,6 +26,7 @@ export const MainStack = (): ReactElement => (
     <Stack.Screen name="Customer" component={CustomerDetailScreen} />
     <Stack.Screen name="Admin" component={AdminArea} />
     <Stack.Screen name="Promotions" component={PromotionListScreen} />
+    <Stack.Screen name="Scanner" component={ScannerScreen} />
     <Stack.Screen name="Settings" component={PreferencesScreen} />
     <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
   </Stack.Navigator>

@@ -2,7 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useMemo} from 'react';
 import {Provider} from 'react-redux';
 import type {AppStore} from '../../store';
+import {selectIsBuyerView} from '../features/orders/buyer-view';
 import {useAppStore} from '../hooks/useStore';
+import {BuyerCurtain} from './BuyerCurtain';
 
 /** A covered screen hears of the store only when it is back on top, so it never slows the one in use. */
 function PausedWhileCovered({
@@ -16,8 +18,16 @@ function PausedWhileCovered({
     (): AppStore => ({
       ...store,
       subscribe(listener) {
+        // A swipe back shows a covered screen, so it does hear of buyer view.
+        let wasBuyerView = selectIsBuyerView(store.getState());
         const stops = [
-          store.subscribe(() => navigation.isFocused() && listener()),
+          store.subscribe(() => {
+            const isBuyerView = selectIsBuyerView(store.getState());
+            if (isBuyerView !== wasBuyerView || navigation.isFocused()) {
+              wasBuyerView = isBuyerView;
+              listener();
+            }
+          }),
           navigation.addListener('focus', listener),
         ];
         return () => stops.forEach(stop => stop());
@@ -32,6 +42,8 @@ function PausedWhileCovered({
 export const STACK_DEFAULTS = {
   screenOptions: {headerShown: false},
   screenLayout: ({children}: {children: ReactElement}): ReactElement => (
-    <PausedWhileCovered>{children}</PausedWhileCovered>
+    <PausedWhileCovered>
+      <BuyerCurtain>{children}</BuyerCurtain>
+    </PausedWhileCovered>
   ),
 };

@@ -3,6 +3,7 @@ import type {ComponentType} from 'react';
 import type {TabRoutes} from '../../models/navigation';
 import type {IconName} from '../components/Icon';
 import {CatalogsArea} from './catalogs.stack';
+import {useIsOffered} from './BuyerCurtain';
 import {CustomersArea} from './customers.stack';
 import {HomeArea} from './home.stack';
 import {OrdersArea} from './orders.stack';
@@ -15,8 +16,7 @@ export interface TabEntry {
   Area: ComponentType;
 }
 
-/** The tab bar and the drawer both list these. */
-export const TAB_LIST: readonly TabEntry[] = [
+const TAB_LIST: readonly TabEntry[] = [
   {
     name: 'HomeTab',
     title: 'home.title',
@@ -48,3 +48,9 @@ export const TAB_LIST: readonly TabEntry[] = [
     Area: OrdersArea,
   },
 ];
+
+/** The tab bar and the drawer both list these. */
+export function useTabList(): TabEntry[] {
+  const isOffered = useIsOffered();
+  return TAB_LIST.filter(tab => isOffered(tab.name));
+}

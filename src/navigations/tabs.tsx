@@ -11,7 +11,7 @@ import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
 import {useTheme} from '../context/theme.context';
 import {RADII} from '../utils/theme';
-import {TAB_LIST} from './tab-list';
+import {useTabList} from './tab-list';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -23,7 +23,7 @@ function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
     <View
       role="tablist"
       style={[styles.bar, paint, {paddingBottom: insets.bottom}]}>
-      {TAB_LIST.map(({name, title, icon}, index) => {
+      {useTabList().map(({name, title, icon}, index) => {
         const isChosen = state.index === index;
         const tone = isChosen ? 'primary' : 'muted';
         function press(): void {
@@ -74,7 +74,7 @@ export const Tabs = (): ReactElement => (
     tabBar={renderTabBar}
     backBehavior="fullHistory"
     screenOptions={{headerShown: false}}>
-    {TAB_LIST.map(({name, Area}) => (
+    {useTabList().map(({name, Area}) => (
       <Tab.Screen key={name} name={name} component={Area} />
     ))}
   </Tab.Navigator>

@@ -48,18 +48,21 @@ export function wordProblem(problem: OrderProblem, money: Money): string {
   }
 }
 
-export function wordProblems(
-  problems: readonly OrderProblem[],
-  money: Money,
+export function wordFirstFew<Item>(
+  items: readonly Item[],
+  word: (item: Item) => string,
 ): string[] {
-  const sentences = problems
-    .slice(0, MOST_LISTED)
-    .map(problem => wordProblem(problem, money));
-  const count = problems.length - MOST_LISTED;
+  const sentences = items.slice(0, MOST_LISTED).map(word);
+  const count = items.length - MOST_LISTED;
   return count > 0
     ? [...sentences, i18n.t('editor.moreProblems', {count})]
     : sentences;
 }
+
+export const wordProblems = (
+  problems: readonly OrderProblem[],
+  money: Money,
+): string[] => wordFirstFew(problems, problem => wordProblem(problem, money));
 
 export const wordReason = (
   {problems, message}: Reason,

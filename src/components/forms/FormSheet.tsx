@@ -2,7 +2,7 @@ import {type ReactElement, type ReactNode, useReducer} from 'react';
 import {type FieldValues, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useOverlays} from '../../context/overlays.context';
+import {useGuardedClose} from '../../hooks/useGuardedClose';
 import type {SchemaForm} from '../../hooks/useSchemaForm';
 import {Button} from '../Button';
 import {Notice} from '../Notice';
@@ -25,27 +25,12 @@ export function FormSheet<Values extends FieldValues>(
 ): ReactElement {
   const {title, form, saveLabel, extraButton, onClose, children} = props;
   const {t} = useTranslation();
-  const {confirm} = useOverlays();
   const {isDirty, isSubmitting} = useFormState({control: form.control});
   const [busyFields, countBusy] = useReducer(
     (count: number, change: number) => count + change,
     0,
   );
-
-  async function leave(): Promise<void> {
-    const mayLeave =
-      (!isDirty && busyFields === 0) ||
-      (await confirm({
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-        isDestructive: true,
-      }));
-    if (mayLeave) {
-      onClose();
-    }
-  }
+  const leave = useGuardedClose(isDirty || busyFields > 0, onClose);
 
   const footer = (
     <View className="flex-1 gap-3">

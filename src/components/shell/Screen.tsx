@@ -6,6 +6,7 @@ import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../context/theme.context';
 import {syncRequested} from '../../features/sync/sync.slice';
+import {useBuyerViewSwitch} from '../../hooks/useBuyerViewSwitch';
 import {useAppDispatch} from '../../hooks/useStore';
 import {IconButton} from '../Button';
 import {type MenuAction, OverflowMenu} from '../OverflowMenu';
@@ -29,7 +30,9 @@ function Header({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const buyerView = useBuyerViewSwitch();
   const everywhere: MenuAction[] = [
+    buyerView,
     {
       label: t('sync.now'),
       icon: 'sync',
@@ -66,7 +69,11 @@ function Header({
         style={styles.title}>
         {title}
       </Text>
-      <SyncBadge />
+      {buyerView.isOn ? (
+        <IconButton {...buyerView} kind="onFill" />
+      ) : (
+        <SyncBadge />
+      )}
       <OverflowMenu kind="onFill" actions={[...menu, ...everywhere]} />
     </View>
   );

@@ -7,6 +7,7 @@ import {findFreeBytes, openMediaFolder} from './media-folder';
 import {notifications} from './notifications';
 import {findOfflineGaps} from './offline-readiness';
 import {printing} from './printing';
+import {scanning} from './scanning';
 import {secureStore} from './secure-store';
 import {shareSheet} from './share-sheet';
 import {VideoView} from './VideoView';
@@ -24,6 +25,7 @@ export const browserDevice: Device = {
   filePicker,
   shareSheet,
   printing,
+  scanning,
   DateInput,
   VideoView,
   watchWheel,

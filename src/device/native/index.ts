@@ -7,6 +7,7 @@ import {filePicker} from './file-picker';
 import {findFreeBytes, openMediaFolder} from './media-folder';
 import {notifications} from './notifications';
 import {printing} from './printing';
+import {scanning} from './scanning';
 import {secureStore} from './secure-store';
 import {shareSheet} from './share-sheet';
 import {VideoView} from './VideoView';
@@ -22,6 +23,7 @@ export const nativeDevice: Device = {
   filePicker,
   shareSheet,
   printing,
+  scanning,
   DateInput,
   VideoView,
   // An installed app has its code and its storage for good.

@@ -8,6 +8,8 @@ import {home} from './home';
 import {media} from './media';
 import {editor, orders, problems} from './orders';
 import {products, quantity} from './products';
+import {scanner} from './scanner';
+import {buyerView, hints, paste, reorder, signature} from './selling';
 import {repPromotions, sharing} from './sharing';
 import {sheets} from './spreadsheets';
 import {entities, sync} from './sync';
@@ -18,6 +20,7 @@ export const en = {
   admin,
   catalogEditor,
   catalogs,
+  buyerView,
   common,
   contacts,
   customers,
@@ -25,16 +28,21 @@ export const en = {
   editor,
   entities,
   home,
+  hints,
   media,
   orders,
+  paste,
   problems,
   products,
   quantity,
+  reorder,
   repPromotions,
+  scanner,
   settings,
   sharing,
   sheets,
   shell,
+  signature,
   signIn,
   sync,
   validation,

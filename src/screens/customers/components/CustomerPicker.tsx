@@ -8,6 +8,8 @@ import {
   searchCustomers,
   selectActiveCustomers,
 } from '../../../features/customers/customers.selectors';
+import {selectIsBuyerView} from '../../../features/orders/buyer-view';
+import {useShownCustomers} from '../../../hooks/useShownCustomers';
 import {useAppSelector} from '../../../hooks/useStore';
 import {describeCustomer} from '../describe-customer';
 import {CustomerSheet} from './CustomerSheet';
@@ -21,7 +23,8 @@ interface CustomerPickerProps {
 /** Chooses a customer, or adds one on the spot for a buyer who walked up. */
 export function CustomerPicker(props: CustomerPickerProps): ReactElement {
   const {t} = useTranslation();
-  const customers = useAppSelector(selectActiveCustomers);
+  const customers = useShownCustomers(useAppSelector(selectActiveCustomers));
+  const isBuyerView = useAppSelector(selectIsBuyerView);
   const [newName, setNewName] = useState<string>();
   const renderFooter = (_found: unknown, query: string): ReactElement => (
     <Button
@@ -41,8 +44,14 @@ export function CustomerPicker(props: CustomerPickerProps): ReactElement {
       empty={
         <EmptyState
           icon="storefront-outline"
-          title={t('customers.emptyTitle')}
-          message={t('customers.emptyMessage')}
+          title={t(
+            isBuyerView ? 'buyerView.hiddenTitle' : 'customers.emptyTitle',
+          )}
+          message={t(
+            isBuyerView
+              ? 'buyerView.customersHidden'
+              : 'customers.emptyMessage',
+          )}
         />
       }
       footer={renderFooter}>

@@ -22,6 +22,7 @@ import {Notice} from '../../../components/Notice';
 import {selectAll} from '../../../features/records/records.selectors';
 import {saveFields} from '../../../features/records/records.thunks';
 import {type SchemaForm, useSchemaForm} from '../../../hooks/useSchemaForm';
+import {useShownCustomers} from '../../../hooks/useShownCustomers';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {useTermChoices} from '../../../hooks/useTermChoices';
 import {describeCustomer} from '../describe-customer';
@@ -39,7 +40,7 @@ function LookalikeWarning({form}: FormProps): ReactElement | null {
   });
   const alike = findLookalikes(
     {name, accountNo, billAddress},
-    useAppSelector(selectAll.customers),
+    useShownCustomers(useAppSelector(selectAll.customers)),
   );
   const details = alike
     .slice(0, MOST_LOOKALIKES)
@@ -106,6 +107,7 @@ export function CustomerSheet({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const customers = useAppSelector(selectAll.customers);
+  const shown = useShownCustomers(customers);
   const termChoices = useTermChoices(customer?.paymentTermId);
   const blank = {
     name: suggestedName,
@@ -126,7 +128,11 @@ export function CustomerSheet({
       );
       if (clash) {
         form.methods.setError('accountNo', {
-          message: t('validation.taken', {name: clash.holder.name}),
+          message: t('validation.taken', {
+            name: shown.includes(clash.holder)
+              ? clash.holder.name
+              : t('buyerView.anotherCustomer'),
+          }),
         });
         return;
       }
