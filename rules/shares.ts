@@ -1,7 +1,6 @@
 import type {Promotion} from '../models/promotion';
 import type {Share} from '../models/share';
 import {DAY_MS} from './calendar';
-import {isOpenTo} from './promotions';
 
 export const LINK_DAYS = 30;
 
@@ -50,17 +49,3 @@ export function shareStageOf(share: Share, now: string): ShareStage {
 /** Worth telling a buyer about: running, or still to come. */
 export const isWorthSending = (promotion: Promotion, day: string): boolean =>
   promotion.active && day <= promotion.endsAt;
-
-export type PromotionTiming = 'upcoming' | 'running' | 'ended';
-
-/** A promotion that was withdrawn, or taken from this customer, has ended for them. */
-export function timingFor(
-  promotion: Promotion,
-  customerId: string,
-  day: string,
-): PromotionTiming {
-  if (!isWorthSending(promotion, day) || !isOpenTo(promotion, customerId)) {
-    return 'ended';
-  }
-  return day < promotion.startsAt ? 'upcoming' : 'running';
-}

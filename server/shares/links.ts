@@ -7,10 +7,13 @@ import type {Share} from '../../models/share';
 import type {User} from '../../models/user';
 import {dayIn} from '../../rules/calendar';
 import {distinct} from '../../rules/collections';
-import {isLinkOpen} from '../../rules/shares';
+import {isOpenTo} from '../../rules/promotions';
+import {isLinkOpen, isWorthSending} from '../../rules/shares';
 import type {RecordReader} from '../records/record-store';
 import {notFound, Refusal} from '../refusal';
 import type {Settings} from '../settings';
+
+type Reader = Pick<RecordReader, 'get' | 'find'>;
 
 const TOKEN = /^[\w-]{1,100}$/;
 
@@ -18,13 +21,13 @@ export const linkOf = (settings: Settings, share: Share): string =>
   `${settings.PUBLIC_URL ?? share.origin}/b/${share.token}`;
 
 export const readOne = async <E extends Entity>(
-  reader: RecordReader,
+  reader: Reader,
   entity: E,
   id: string | undefined,
 ): Promise<RecordOf<E> | undefined> =>
   (await reader.get(entity, distinct([id])))[0];
 
-export const readCompany = async (reader: RecordReader): Promise<Company> =>
+export const readCompany = async (reader: Reader): Promise<Company> =>
   (await readOne(reader, 'company', COMPANY_ID)) ?? UNNAMED_COMPANY;
 
 export interface OpenLink {
@@ -34,7 +37,7 @@ export interface OpenLink {
 
 /** An inactive customer takes no new orders, so their links close too. */
 export async function checkOpen(
-  reader: RecordReader,
+  reader: Reader,
   share: Share | undefined,
   at: Date,
 ): Promise<OpenLink> {
@@ -50,7 +53,7 @@ export async function checkOpen(
 
 /** The gate of every route that a buyer can call. */
 export async function openLink(
-  reader: RecordReader,
+  reader: Reader,
   token: string,
   at: Date,
 ): Promise<OpenLink> {
@@ -63,18 +66,22 @@ export async function openLink(
 export interface Shared extends OpenLink {
   company: Company;
   today: string;
+  expiresOn: string;
   /** Whose message it is. */
   sender: User;
   /** Who gets the buyer's requests. */
   rep: User;
   /** Left out once it is made inactive. */
   catalog?: Catalog;
+  /** Left out once it has ended, or was taken from this customer. */
   promotion?: Promotion;
+  /** These stay in the link when their promotion ends, at their usual prices. */
+  promotedIds: string[];
 }
 
 /** The customer's rep; for a customer with none, the sender; failing both, a manager. */
 async function repOf(
-  reader: RecordReader,
+  reader: Reader,
   {assignedRepId}: Customer,
   sender: User | undefined,
 ): Promise<User> {
@@ -89,7 +96,7 @@ async function repOf(
 }
 
 export async function readShared(
-  reader: RecordReader,
+  reader: Reader,
   {share, customer}: OpenLink,
   at: Date,
 ): Promise<Shared> {
@@ -97,22 +104,30 @@ export async function readShared(
   const sender = await readOne(reader, 'users', share.sentById);
   const rep = await repOf(reader, customer, sender);
   const catalog = await readOne(reader, 'catalogs', share.catalogId);
+  const promotion = await readOne(reader, 'promotions', share.promotionId);
+  const today = dayIn(company.timeZone, at);
+  const isOn =
+    promotion &&
+    isWorthSending(promotion, today) &&
+    isOpenTo(promotion, customer.id);
   return {
     share,
     customer,
     company,
-    today: dayIn(company.timeZone, at),
+    today,
+    expiresOn: dayIn(company.timeZone, new Date(share.expiresAt ?? at)),
     sender: sender ?? rep,
     rep,
     catalog: catalog?.active ? catalog : undefined,
-    promotion: await readOne(reader, 'promotions', share.promotionId),
+    promotion: isOn ? promotion : undefined,
+    promotedIds: promotion?.productIds ?? [],
   };
 }
 
-export const sharedProductIds = ({catalog, promotion}: Shared): string[] =>
+export const sharedProductIds = ({catalog, promotedIds}: Shared): string[] =>
   distinct([
     ...(catalog?.pages ?? []).flatMap(page =>
       page.hotspots.map(hotspot => hotspot.productId),
     ),
-    ...(promotion?.productIds ?? []),
+    ...promotedIds,
   ]);
