@@ -6,9 +6,13 @@ import {ensureDatabase, readDevSettings} from './databases';
 import {loadDemoCompany} from './demo/demo-company';
 import {DEMO_LOGINS, DEMO_PASSWORD} from './demo/logins';
 import {serveHotApp, serveRebuiltApp} from './live-app';
+import {serveRebuiltBuyerPage} from './live-buyer-page';
+import {startInbox} from './mail-inbox';
 
 runCommand(async () => {
   const settings = readDevSettings();
+  const inbox = settings.SMTP_URL ? undefined : await startInbox();
+  settings.SMTP_URL ??= inbox?.smtpUrl;
   await ensureDatabase(settings.DATABASE_URL);
   const services = await openServices(settings, systemClock);
   await loadDemoCompany(services);
@@ -17,6 +21,7 @@ runCommand(async () => {
     ? serveHotApp
     : serveRebuiltApp;
   const stopLiveApp = await serveApp(server);
+  await serveRebuiltBuyerPage(server);
   await server.listen({port: settings.PORT, host: settings.HOST});
 
   console.log(`\nLinefolio is at http://localhost:${settings.PORT}\n`);
@@ -24,6 +29,9 @@ runCommand(async () => {
     console.log(
       `  ${role.padEnd(8)} ${email.padEnd(20)} password: ${DEMO_PASSWORD}`,
     );
+  }
+  if (inbox) {
+    console.log(`\nMail is caught, not sent. Read it at ${inbox.url}`);
   }
 
   stopOnSignal(async () => {

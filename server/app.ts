@@ -1,9 +1,11 @@
+import {buyerRoutes} from './buyer-page/buyer.routes';
 import {catalogRoutes} from './catalogs/catalogs.routes';
 import {buildCoreServer} from './core-app';
 import {dashboardRoutes} from './dashboard/dashboard.routes';
 import {geocodingRoutes} from './geocoding/geocoding.routes';
 import type {HttpServer} from './http/http-server';
 import type {LogOptions} from './http/logging';
+import {keepDeliveringMail} from './mail/deliver-mail';
 import {mediaRoutes} from './media/media.routes';
 import {recoveryRoutes} from './recovery/recovery.routes';
 import type {Services} from './services';
@@ -25,5 +27,7 @@ export async function buildServer(
   geocodingRoutes(server, services);
   importRoutes(server, services);
   exportRoutes(server, services);
+  buyerRoutes(server, services);
+  keepDeliveringMail(server, services);
   return server;
 }

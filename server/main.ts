@@ -1,5 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {buildServer} from './app';
+import {serveBuyerAssets} from './buyer-page/assets';
 import {systemClock} from './clock';
 import {serveBrowserApp} from './http/browser-app';
 import {openServices} from './services';
@@ -14,6 +15,7 @@ runCommand(async () => {
     server,
     fileURLToPath(new URL('../app', import.meta.url)),
   );
+  serveBuyerAssets(server, fileURLToPath(new URL('../buyer', import.meta.url)));
   await server.listen({port: settings.PORT, host: settings.HOST});
   stopOnSignal(async () => {
     await server.close();

@@ -1,9 +1,9 @@
 import {buildPriceList, type PriceList} from '../../rules/price-list';
-import type {Workspace} from './workspace';
+import type {RecordReader} from './record-store';
 
 /** Everything that pricing these products depends on. */
 export async function loadPriceList(
-  workspace: Workspace,
+  workspace: {getMany: RecordReader['get']; find: RecordReader['find']},
   productIds: readonly string[],
 ): Promise<PriceList> {
   const products = await workspace.getMany('products', productIds);
