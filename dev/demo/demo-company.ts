@@ -7,6 +7,7 @@ import {preload, putChecked} from '../../server/records/integrity';
 import {type Workspace, writeRecords} from '../../server/records/workspace';
 import type {Services} from '../../server/services';
 import {Random} from '../random';
+import {addDemoCatalogs} from './demo-catalogs';
 import {demoCustomers} from './demo-customers';
 import {demoOffers} from './demo-offers';
 import {addDemoOrders} from './demo-orders';
@@ -97,6 +98,7 @@ export const loadDemoCompany = (services: Services): Promise<void> =>
     await putAll(workspace, 'contacts', trade.contacts);
     await putAll(workspace, 'priceTiers', priceTiers);
     await putAll(workspace, 'promotions', promotions);
+    await addDemoCatalogs(services, workspace, range.products);
     await addDemoOrders(
       workspace,
       random,
