@@ -1,3 +1,5 @@
+import {readFile} from 'node:fs/promises';
+import Papa from 'papaparse';
 import {anOrder, aProduct, put} from '../dev/testing/builders';
 import {openSection, pick, saveForm} from './support/console';
 import {expect, test} from './support/fixtures';
@@ -12,15 +14,14 @@ test('a company goes from an empty database to an accepted, exported order throu
     await office.tap(new RegExp(`^${step}.*Next$`));
   };
 
-  await office.tap('Open menu');
-  await office.tap('Admin console');
+  await office.expectAccessible();
   await office.tap(/^Create your first product line/);
   await saveForm(office, {Name: 'Tableware', 'Minimum order amount': '100'});
   await nextStep('Add your products');
   await office.tap('New product');
   await saveForm(office, {
     Name: 'Teapot',
-    SKU: '00123',
+    SKU: 'TEA-1',
     'Base price': '10.5',
     'Case pack': '6',
   });
@@ -64,7 +65,22 @@ test('a company goes from an empty database to an accepted, exported order throu
   await office.tap(/HH-00001/);
   await expect(office.total).toContainText('€126.00');
   await office.tap('Accept');
-  await office.sync();
+  await office.tap('Hand over');
+  const downloaded = office.page.waitForEvent('download');
+  await office.tap('Export as CSV');
+  const exported = await readFile(await (await downloaded).path(), 'utf8');
+  expect(
+    Papa.parse(exported, {header: true, skipEmptyLines: true}).data,
+  ).toMatchObject([
+    {
+      number: 'HH-00001',
+      rep: 'riley@example.com',
+      sku: 'TEA-1',
+      qty: '12',
+      price: '10.50',
+      terms: 'Net 30',
+    },
+  ]);
 });
 
 test('the console checks a manager’s edits, offline too, and shows one that the server refused', async ({

@@ -21,5 +21,6 @@ export type AdminRoutes = {
   Console: {section?: SectionName; chosenId?: string} | undefined;
   Import: {kind: SheetKind};
   Export: {kind: SheetKind};
+  Photos: undefined;
   CatalogEditor: {catalogId: string};
 };

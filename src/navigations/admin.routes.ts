@@ -5,7 +5,13 @@ import type {AdminRoutes} from '../../models/admin-navigation';
 export const ADMIN_PATHS = {
   path: 'admin',
   initialRouteName: 'Console',
-  screens: {Console: ':section?', CatalogEditor: 'catalogs/:catalogId'},
+  screens: {
+    Console: ':section?',
+    CatalogEditor: 'catalogs/:catalogId',
+    Import: 'import/:kind',
+    Export: 'export/:kind',
+    Photos: 'photos',
+  },
 };
 
 export const useAdminNavigation = (): NativeStackNavigationProp<AdminRoutes> =>

@@ -6,6 +6,9 @@ import {useAppSelector} from '../hooks/useStore';
 import {ConsoleScreen} from '../screens/admin/console.screen';
 import {ManagersOnlyScreen} from '../screens/admin/managers-only.screen';
 import {CatalogEditorScreen} from '../screens/catalogs/catalog-editor.screen';
+import {PhotosScreen} from '../screens/media/photos.screen';
+import {ExportScreen} from '../screens/spreadsheets/export.screen';
+import {ImportScreen} from '../screens/spreadsheets/import.screen';
 import {STACK_DEFAULTS} from './screen-layout';
 
 const Stack = createNativeStackNavigator<AdminRoutes>();
@@ -15,6 +18,9 @@ export const AdminArea = (): ReactElement =>
     <Stack.Navigator {...STACK_DEFAULTS}>
       <Stack.Screen name="Console" component={ConsoleScreen} />
       <Stack.Screen name="CatalogEditor" component={CatalogEditorScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Photos" component={PhotosScreen} />
     </Stack.Navigator>
   ) : (
     <ManagersOnlyScreen />

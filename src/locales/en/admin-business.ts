@@ -53,6 +53,7 @@ export const business = {
     details: 'Company details',
     name: 'Company name',
     address: 'Address',
+    logo: 'Logo',
     currency: 'Currency',
     currencyHint: 'Changing it converts no price and no past order.',
     timeZone: 'Time zone',

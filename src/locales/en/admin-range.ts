@@ -34,6 +34,8 @@ export const range = {
     casePackHint: 'Quantities round up to a multiple of this.',
     stock: 'Stock',
     description: 'Description',
+    pictures: 'Pictures',
+    addPhotos: 'Add photos by SKU',
     activeHint:
       'An inactive product is hidden from reps and stays on past orders.',
   },

@@ -7,6 +7,7 @@ import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/Button';
 import {RowGroup} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
+import {CompanyLogo} from '../../../components/media/CompanyLogo';
 import {Page} from '../../../components/Page';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
@@ -28,7 +29,11 @@ function CompanyDetails({
   return (
     <Page>
       <View className="flex-row items-center gap-4">
-        <Avatar name={company.name} size={64} />
+        {company.logoUrl ? (
+          <CompanyLogo url={company.logoUrl} />
+        ) : (
+          <Avatar name={company.name} size={64} />
+        )}
         <Text variant="title" role="heading" aria-level={2} className="flex-1">
           {company.name}
         </Text>

@@ -10,6 +10,7 @@ import {AddressFields} from '../../../components/forms/AddressFields';
 import {Bound} from '../../../components/forms/Bound';
 import {FieldGroup} from '../../../components/forms/FieldGroup';
 import {FormText} from '../../../components/forms/FormFields';
+import {LogoField} from '../../media/components/LogoField';
 import {RecordSheet} from '../components/RecordSheet';
 import {useRecordForm} from '../hooks/useRecordForm';
 import {companyFormSchema} from './company.validation';
@@ -84,6 +85,9 @@ export function CompanySheet({
       <FieldGroup title={t('admin.company.address')}>
         <AddressFields form={form} name="address" />
       </FieldGroup>
+      <Bound form={form} name="logoUrl">
+        {field => <LogoField {...field} label={t('admin.company.logo')} />}
+      </Bound>
     </RecordSheet>
   );
 }

@@ -1,8 +1,8 @@
 import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {AdminRoutes} from '../../../../models/admin-navigation';
 import type {Entity} from '../../../../models/entities';
+import type {SheetKind} from '../../../../models/spreadsheets';
 import {ActionButton} from '../../../components/ActionButton';
 import {type Action, Button} from '../../../components/Button';
 import {
@@ -25,7 +25,9 @@ interface RecordListProps<Item> extends FinderOptions<Item> {
   renderControl?: (item: Item | undefined, found: readonly Item[]) => ReactNode;
   add: Action;
   /** The spreadsheet that these records are imported from and exported to. */
-  sheetKind?: AdminRoutes['Import']['kind'];
+  sheetKind?: SheetKind;
+  /** Joins Add and Import once there are records. */
+  extraAction?: Action;
   /** Takes the place of the count and the action button. */
   foot?: ReactNode;
   empty: Omit<EmptyStateProps, 'action'>;
@@ -35,7 +37,14 @@ interface RecordListProps<Item> extends FinderOptions<Item> {
 export function RecordList<Item extends {id: string}>(
   props: RecordListProps<Item>,
 ): ReactElement {
-  const {entity, columns, renderControl, sheetKind: kind, foot} = props;
+  const {
+    entity,
+    columns,
+    renderControl,
+    sheetKind: kind,
+    extraAction,
+    foot,
+  } = props;
   const {t} = useTranslation();
   const navigation = useAdminNavigation();
   const {isCompact} = useLayout();
@@ -109,7 +118,10 @@ export function RecordList<Item extends {id: string}>(
         )}
       </View>
       {!foot && (
-        <ActionButton label={t('admin.addOrImport')} actions={actions} />
+        <ActionButton
+          label={t('admin.addOrImport')}
+          actions={extraAction ? [...actions, extraAction] : actions}
+        />
       )}
     </View>
   );

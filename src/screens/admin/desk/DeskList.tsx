@@ -1,4 +1,4 @@
-import {type ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Order} from '../../../../models/order';
@@ -10,9 +10,11 @@ import {List} from '../../../components/List';
 import {Text} from '../../../components/Text';
 import {useAdminNavigation} from '../../../navigations/admin.routes';
 import {ORDER_CARD_HEIGHT, OrderCard} from '../../orders/components/OrderCard';
+import {HandOverCard} from '../../spreadsheets/components/HandOverCard';
 import {RefusedChanges} from '../components/RefusedChanges';
 import {SelectionBox} from '../components/SelectionControls';
 import type {Finder} from '../hooks/useFinder';
+import {groupNamer, useByRep} from '../hooks/useGroupings';
 import {useSelection} from '../hooks/useSelection';
 import {BulkDecisions} from './BulkDecisions';
 
@@ -31,6 +33,8 @@ export function DeskList({
   const {t} = useTranslation();
   const navigation = useAdminNavigation();
   const selection = useSelection();
+  const byRep = useByRep();
+  const repNameOf = useMemo(() => groupNamer(byRep), [byRep]);
 
   const renderRow = (order: Order): ReactElement => (
     <View className="flex-1 flex-row">
@@ -43,6 +47,7 @@ export function DeskList({
       </View>
       <OrderCard
         order={order}
+        aside={repNameOf(order)}
         isChosen={order.id === chosenId}
         onPress={onOpen}
       />
@@ -91,10 +96,14 @@ export function DeskList({
           )
         }
       />
-      {selection.ids.size > 0 && (
+      {selection.ids.size > 0 ? (
         <FootBar>
           <BulkDecisions selection={selection} />
         </FootBar>
+      ) : (
+        <View className="px-4 pb-3 pt-2">
+          <HandOverCard />
+        </View>
       )}
     </View>
   );

@@ -11,6 +11,8 @@ import {
 } from '../../../components/forms/FormFields';
 import {selectCompany} from '../../../features/records/records.selectors';
 import {useAppSelector} from '../../../hooks/useStore';
+import {ImagesField} from '../../media/components/ImagesField';
+import {VideoField} from '../../media/components/VideoField';
 import {RecordSheet} from '../components/RecordSheet';
 import {type RecordSheetProps, useRecordForm} from '../hooks/useRecordForm';
 import {LineField} from './LineField';
@@ -98,6 +100,14 @@ export function ProductSheet({
         label={t('admin.products.description')}
         multiline
       />
+      <Bound form={form} name="imageUrls">
+        {field => (
+          <ImagesField {...field} label={t('admin.products.pictures')} />
+        )}
+      </Bound>
+      <Bound form={form} name="videoUrl">
+        {field => <VideoField {...field} label={t('media.video')} />}
+      </Bound>
       {record && (
         <FormSwitch
           form={form}
