@@ -18,7 +18,9 @@ export const home = {
     buyerQuote: 'New quote from the buyer',
     failedMail: 'Email not delivered',
     draft: 'Open draft',
+    desk: 'Order desk',
   },
+  undecided: '{{count, number}} to accept or reject',
   moreAlerts: '{{count, number}} more',
 
   sales: 'Sales',
@@ -33,6 +35,7 @@ export const home = {
   },
   up: 'Up {{percent, number}}% on {{period}}',
   down: 'Down {{percent, number}}% on {{period}}',
+  soFar: '{{percent, number}}% of {{period}} so far',
   level: 'Level with {{period}}',
   nothingBefore: 'No sales in {{period}}',
 

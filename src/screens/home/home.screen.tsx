@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl, StyleSheet} from 'react-native';
+import {RefreshControl, type ScrollView, StyleSheet} from 'react-native';
 import {ActionButton} from '../../components/ActionButton';
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/shell/Screen';
@@ -23,6 +23,8 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const [isRefreshing, setRefreshing] = useState(false);
   const [isStarting, setStarting] = useState(false);
+  const page = useRef<ScrollView>(null);
+  const scrollToTop = useCallback(() => page.current?.scrollTo({y: 0}), []);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
@@ -33,6 +35,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen title={t('home.title')} isTop>
       <Page
+        ref={page}
         maxWidth={WIDEST}
         contentContainerStyle={styles.page}
         refreshControl={
@@ -45,7 +48,7 @@ export function HomeScreen(): ReactElement {
         }>
         <SetupChecklist />
         <AlertStrip />
-        <SalesPanel />
+        <SalesPanel scrollToTop={scrollToTop} />
       </Page>
       <ActionButton
         actions={[

@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import type {Order} from '../../../../models/order';
 import {stageOf} from '../../../../rules/order-status';
-import {Section, TouchableCard} from '../../../components/Card';
-import {type IconName, IconTile} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
+import {Section} from '../../../components/Card';
+import {selectUndecidedCount} from '../../../features/admin/desk.selectors';
 import {
   selectCustomerNameOf,
   selectOpenDrafts,
 } from '../../../features/orders/orders.selectors';
+import {selectIsManager} from '../../../features/session/session.selectors';
 import {
   type FailedMail,
   selectFailedMail,
@@ -19,48 +19,10 @@ import {
 } from '../../../features/sharing/sharing.selectors';
 import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector, useRecord} from '../../../hooks/useStore';
-import {type Accent, SIZES} from '../../../utils/theme';
+import {SIZES} from '../../../utils/theme';
+import {AlertCard, type AlertKind} from './AlertCard';
 
 const MOST_OF_A_KIND = 4;
-
-const LOOKS = {
-  returned: {icon: 'alert-circle-outline', accent: 'danger'},
-  buyerQuote: {icon: 'file-document-outline', accent: 'success'},
-  failedMail: {icon: 'email-alert-outline', accent: 'warning'},
-  draft: {icon: 'pencil-outline', accent: 'primary'},
-} satisfies Record<string, {icon: IconName; accent: Accent}>;
-
-type AlertKind = keyof typeof LOOKS;
-
-interface AlertProps {
-  kind: AlertKind;
-  title: string;
-  detail?: string;
-  onPress: () => void;
-}
-
-function Alert({kind, title, detail, onPress}: AlertProps): ReactElement {
-  const {t} = useTranslation();
-  const {icon, accent} = LOOKS[kind];
-  return (
-    <TouchableCard onPress={onPress} style={styles.alert}>
-      <IconTile name={icon} accent={accent} />
-      <View className="shrink">
-        <Text variant="label" tone={accent} numberOfLines={1}>
-          {t(`home.alerts.${kind}`)}
-        </Text>
-        <Text variant="row" numberOfLines={1}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="small" tone="muted" numberOfLines={1}>
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-    </TouchableCard>
-  );
-}
 
 function OrderAlert({
   kind,
@@ -74,7 +36,7 @@ function OrderAlert({
   const navigation = useNavigation();
   const name = useAppSelector(state => selectCustomerNameOf(state, order));
   return (
-    <Alert
+    <AlertCard
       kind={kind}
       title={name}
       detail={`${money(order.total)} · ${t('orders.rows', {count: order.lines.length})}`}
@@ -87,7 +49,7 @@ function MailAlert({customerId, orderId, to}: FailedMail): ReactElement {
   const navigation = useNavigation();
   const customer = useRecord('customers', customerId);
   return (
-    <Alert
+    <AlertCard
       kind="failedMail"
       title={customer?.name ?? to}
       detail={customer && to}
@@ -95,6 +57,23 @@ function MailAlert({customerId, orderId, to}: FailedMail): ReactElement {
         orderId
           ? navigation.navigate('Order', {orderId})
           : navigation.navigate('Customer', {customerId})
+      }
+    />
+  );
+}
+
+function DeskAlert({count}: {count: number}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <AlertCard
+      kind="desk"
+      title={t('home.undecided', {count})}
+      onPress={() =>
+        navigation.navigate('Admin', {
+          screen: 'Console',
+          params: {section: 'desk'},
+        })
       }
     />
   );
@@ -117,7 +96,7 @@ function OrderAlerts({kind, orders, only}: OrderAlertsProps): ReactElement {
         <OrderAlert key={order.id} kind={kind} order={order} />
       ))}
       {count > 0 && (
-        <Alert
+        <AlertCard
           kind={kind}
           title={t('home.moreAlerts', {count})}
           onPress={() =>
@@ -138,7 +117,10 @@ export function AlertStrip(): ReactElement | null {
   const open = [...useAppSelector(selectOpenDrafts, shallowEqual)].reverse();
   const quotes = useAppSelector(selectNewBuyerQuotes);
   const failedMail = useAppSelector(selectFailedMail);
-  if (open.length + quotes.length + failedMail.length === 0) {
+  const undecided = useAppSelector(state =>
+    selectIsManager(state) ? selectUndecidedCount(state) : 0,
+  );
+  if (open.length + quotes.length + failedMail.length + undecided === 0) {
     return null;
   }
   const returned = open.filter(order => stageOf(order) === 'needsChanges');
@@ -150,6 +132,7 @@ export function AlertStrip(): ReactElement | null {
         style={styles.strip}
         contentContainerStyle={styles.alerts}>
         <OrderAlerts kind="returned" orders={returned} only="needsChanges" />
+        {undecided > 0 && <DeskAlert count={undecided} />}
         <OrderAlerts kind="buyerQuote" orders={quotes} only="quote" />
         {failedMail.slice(0, MOST_OF_A_KIND).map(mail => (
           <MailAlert key={mail.id} {...mail} />
@@ -163,12 +146,4 @@ export function AlertStrip(): ReactElement | null {
 const styles = StyleSheet.create({
   strip: {marginHorizontal: -SIZES.pagePadding},
   alerts: {gap: 8, paddingHorizontal: SIZES.pagePadding},
-  alert: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    maxWidth: 290,
-    padding: 12,
-    paddingRight: 16,
-  },
 });

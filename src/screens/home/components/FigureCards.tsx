@@ -39,7 +39,7 @@ function NoSales({figures, period, isPast}: FigureCardsProps): ReactElement {
 }
 
 function Cards(props: FigureCardsProps): ReactElement {
-  const {figures, period, onChooseRep} = props;
+  const {figures, period, isPast, onChooseRep} = props;
   const {trend, byCustomer, byRep} = figures;
   const {t} = useTranslation();
   const {isWide, isCompact} = useLayout();
@@ -51,7 +51,7 @@ function Cards(props: FigureCardsProps): ReactElement {
   }
   return (
     <View className="gap-3">
-      <StatCards figures={figures} period={period} />
+      <StatCards figures={figures} period={period} isPast={isPast} />
       <CardRow shares={isWide && [3, 2]}>
         <TrendChart key={trend[0]?.month} trend={trend} />
         {hasSales ? (

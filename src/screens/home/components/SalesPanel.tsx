@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {periodChosen} from '../../../features/dashboard/dashboard.slice';
 import {selectIsManager} from '../../../features/session/session.selectors';
@@ -11,7 +11,11 @@ import {RepFilter} from './RepFilter';
 import {Timestamp} from './Timestamp';
 
 /** The figures, under the controls that say whose and for when. */
-export function SalesPanel(): ReactElement {
+export function SalesPanel({
+  scrollToTop,
+}: {
+  scrollToTop: () => void;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const isManager = useAppSelector(selectIsManager);
   const period = useAppSelector(state => state.dashboard.period);
@@ -19,6 +23,13 @@ export function SalesPanel(): ReactElement {
   const [chosenRepId, setRepId] = useState<string>();
   const repId = isManager ? chosenRepId : undefined;
   const shown = useFigures({period, stepsBack, repId});
+  const openRep = useCallback(
+    (id: string) => {
+      setRepId(id);
+      scrollToTop();
+    },
+    [scrollToTop],
+  );
   return (
     <View className="grow gap-3">
       <PeriodBar
@@ -38,7 +49,7 @@ export function SalesPanel(): ReactElement {
           figures={shown.figures}
           period={period}
           isPast={stepsBack > 0}
-          onChooseRep={setRepId}
+          onChooseRep={openRep}
         />
       ) : (
         <FiguresPending {...shown} />

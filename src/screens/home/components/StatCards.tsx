@@ -53,13 +53,21 @@ function Stat(props: StatProps): ReactElement {
   );
 }
 
-function describeChange(figures: Dashboard, period: string): Remark {
+function describeChange(
+  figures: Dashboard,
+  period: string,
+  isPast: boolean,
+): Remark {
   const change = percentChange(figures.previousTotal, figures.total);
   if (change === undefined) {
     return {remark: i18n.t('home.nothingBefore', {period})};
   }
   if (change === 0) {
     return {remark: i18n.t('home.level', {period})};
+  }
+  // A period that is still running has not fallen short yet.
+  if (change < 0 && !isPast) {
+    return {remark: i18n.t('home.soFar', {percent: 100 + change, period})};
   }
   const percent = Math.abs(change);
   return change > 0
@@ -70,9 +78,11 @@ function describeChange(figures: Dashboard, period: string): Remark {
 export function StatCards({
   figures,
   period,
+  isPast,
 }: {
   figures: Dashboard;
   period: Period;
+  isPast: boolean;
 }): ReactElement {
   const {t} = useTranslation();
   const {isWide, isCompact} = useLayout();
@@ -89,7 +99,7 @@ export function StatCards({
           icon="chart-line"
           accent="primary"
           value={money(figures.total)}
-          {...describeChange(figures, before)}
+          {...describeChange(figures, before, isPast)}
         />
         <Stat
           label={t(`home.previous.${period}`)}
