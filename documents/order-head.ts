@@ -27,10 +27,12 @@ function statusOf({order: {status}, styles, say}: OrderSheet): Passage {
 
 function drawLetterhead(sheet: OrderSheet): void {
   const {order, part, company, logo, pages, styles, say, formats} = sheet;
-  const size = logo?.scaleToFit(LOGO_BOX.width, LOGO_BOX.height);
+  const size = logo?.scale(
+    Math.min(LOGO_BOX.width / logo.width, LOGO_BOX.height / logo.height),
+  );
   const logoFoot = pages.y - (size?.height ?? 0);
   if (logo) {
-    pages.page.drawImage(logo, {x: MARGIN, y: logoFoot, ...size});
+    pages.page.drawPage(logo, {x: MARGIN, y: logoFoot, ...size});
   }
   const x = size ? size.width + GUTTER : 0;
   const titleX = pages.width - TITLE_WIDTH;

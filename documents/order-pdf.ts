@@ -1,6 +1,12 @@
-import {PageSizes, PDFDocument, type PDFImage} from '@cantoo/pdf-lib';
+import {
+  PageSizes,
+  PDFDocument,
+  type PDFPage,
+  waitForTick,
+} from '@cantoo/pdf-lib';
 import type {Order} from '../models/order';
 import {orderLabel} from '../rules/order-numbers';
+import {logoAsPage} from './logo';
 import {drawFoot} from './order-foot';
 import {drawHead} from './order-head';
 import {
@@ -16,7 +22,6 @@ import {embedStyles} from './styles';
 import {plainText, type Typeface} from './typeface';
 
 const LETTER_PAPER_CURRENCIES = ['USD', 'CAD', 'MXN'];
-const JPEG_FIRST_BYTE = 0xff;
 const LONGEST_FILE_NAME = 60;
 
 export interface PdfFile {
@@ -27,15 +32,6 @@ export interface PdfFile {
 
 /** `pagesPerLine` is for a printer: the files of `filePerLine`, joined in one. */
 export type PdfLayout = 'whole' | 'filePerLine' | 'pagesPerLine';
-
-/** A logo that cannot be read is no reason to hold an order back. */
-const embedLogo = (
-  pdf: PDFDocument,
-  logo: Uint8Array,
-): Promise<PDFImage | undefined> =>
-  (logo[0] === JPEG_FIRST_BYTE ? pdf.embedJpg(logo) : pdf.embedPng(logo)).catch(
-    () => undefined,
-  );
 
 /** Where a locale writes figures or dates in a script that the font lacks, they are written plainly. */
 function legibleFormats(
@@ -52,10 +48,16 @@ function legibleFormats(
   };
 }
 
+/** What all of an order's files share. */
+interface Job {
+  order: Order;
+  stationery: Stationery;
+  logoPage?: PDFPage;
+}
+
 async function drawFile(
-  order: Order,
+  {order, stationery, logoPage}: Job,
   parts: OrderPart[],
-  stationery: Stationery,
   title: string,
 ): Promise<PdfFile> {
   const {company, say} = stationery;
@@ -64,7 +66,7 @@ async function drawFile(
   pdf.setAuthor(company.name);
   pdf.setCreator('Linefolio');
   const styles = await embedStyles(pdf, stationery.fonts);
-  const logo = stationery.logo && (await embedLogo(pdf, stationery.logo));
+  const logo = logoPage && (await pdf.embedPage(logoPage));
   const formats = legibleFormats(stationery, styles.body.face);
   const paper = LETTER_PAPER_CURRENCIES.includes(company.currency)
     ? PageSizes.Letter
@@ -89,21 +91,24 @@ export async function makeOrderPdfs(
   stationery: Stationery,
   layout: PdfLayout = 'whole',
 ): Promise<PdfFile[]> {
+  const logoPage = stationery.logo && (await logoAsPage(stationery.logo));
+  const job = {order, stationery, logoPage};
   const title = `${stationery.say(order.type)} ${orderLabel(order)}`;
   const groups = rowGroupsOf(order, stationery.say('noLine'));
   if (layout === 'whole' || groups.length < 2) {
     const whole = wholeOrder(order, groups);
-    return [await drawFile(order, [whole], stationery, title)];
+    return [await drawFile(job, [whole], title)];
   }
   const parts = splitByLine(order, groups);
   if (layout === 'pagesPerLine') {
-    return [await drawFile(order, parts, stationery, title)];
+    return [await drawFile(job, parts, title)];
   }
   const files: PdfFile[] = [];
   for (const part of parts) {
     // The number keeps two product lines of one name apart.
     const partTitle = `${title} (${part.share?.place}) ${part.share?.name}`;
-    files.push(await drawFile(order, [part], stationery, partTitle));
+    files.push(await drawFile(job, [part], partTitle));
+    await waitForTick();
   }
   return files;
 }

@@ -1,4 +1,4 @@
-import type {PDFImage} from '@cantoo/pdf-lib';
+import type {PDFEmbeddedPage} from '@cantoo/pdf-lib';
 import type {Order} from '../models/order';
 import type {OrderPart} from './order-parts';
 import type {Pages, Passage} from './pages';
@@ -12,7 +12,7 @@ export interface OrderSheet extends Omit<Stationery, 'fonts' | 'logo'> {
   part: OrderPart;
   pages: Pages;
   styles: Styles;
-  logo?: PDFImage;
+  logo?: PDFEmbeddedPage;
 }
 
 export const labelOf = (

@@ -12,6 +12,7 @@ import {
 } from '../../dev/testing/builders';
 import {startPostgresServer} from '../../dev/testing/postgres-server';
 import {addSmallCompany} from '../../dev/testing/small-company';
+import {postSheet} from '../../dev/testing/spreadsheets';
 import {buildPriceList} from '../../rules/price-list';
 import {buildServer} from '../app';
 import {openServices} from '../services';
@@ -220,6 +221,17 @@ test('renaming, moving or deleting what was sold changes no past figure', async 
     byCustomer: [{id: customer.id, name: 'Corner Gifts', amount: '50.00'}],
   });
   expect((await figures(otherRep)).total).toBe('0.00');
+});
+
+test('imported orders count once, on their own dates', async () => {
+  const sheet = `number,date,accountNo,rep,sku,qty,price,percentOff
+OLD-1,1997-03-05,CG-1,${rep.user.email},TEA-1,144,0.99,15`;
+  await postSheet(manager, 'orders', sheet);
+  await postSheet(manager, 'orders', sheet);
+  expect(await figures(rep, 'period=year&on=1997-01-01')).toMatchObject({
+    total: '121.18',
+    topLines: [{name: 'Tableware', amount: '121.18'}],
+  });
 });
 
 test('a stored order that is corrected counts once, where it now belongs', async () => {

@@ -46,7 +46,7 @@ export async function writeSalesFacts(
   if (withdrawn.length > 0) {
     await removeFacts(database, withdrawn);
   }
-  const ids = added.map(({id}) => id);
+  // Lateral, so that rows are found by index even while an import leaves the statistics stale.
   await sql`
     with renewed as (
       insert into sales_versions (rep_id) select unnest(${repIds}::uuid[])
@@ -56,8 +56,10 @@ export async function writeSalesFacts(
       (rep_id, customer_id, line_id, product_id, order_id, month, qty, amount)
     select rep_id, customer_id, line_id, product_id, order_id,
       date_trunc('month', order_date::timestamp), qty, line_total
-    from orders join order_lines on order_id = id
-    where id = any(${ids}) and order_id = any(${ids})
+    from orders, lateral (
+      select * from order_lines where order_id = orders.id order by position
+    ) as sold
+    where id = any(${added.map(({id}) => id)})
   `.execute(database);
 }
 
