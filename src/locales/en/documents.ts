@@ -17,7 +17,7 @@ export const documents = {
 
   confirmation: 'Email a copy',
   confirmationHint:
-    'Those ticked get the PDF by email as soon as this has its number.',
+    'After Submit, the contacts that you tick get the PDF as soon as it has its number.',
   nobody: 'To nobody',
   noEmail: 'Email is not set up',
   noEmailHint:

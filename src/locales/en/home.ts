@@ -27,7 +27,7 @@ export const home = {
   orders: 'Orders',
   customers: 'Customers',
   whoOrdered: 'who ordered',
-  submittedOrAccepted: 'submitted or accepted',
+  placed: 'placed',
   previous: {
     month: 'Month before',
     quarter: 'Quarter before',

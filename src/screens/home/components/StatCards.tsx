@@ -14,7 +14,7 @@ import {type Accent, RADII} from '../../../utils/theme';
 import {periodName} from '../period-names';
 import {CardRow} from './CardRow';
 
-const LONG_VALUE = 13;
+const LONG_VALUE = 11;
 
 interface Remark {
   remark: string;
@@ -115,7 +115,7 @@ export function StatCards({
           icon="clipboard-check-outline"
           accent="success"
           value={formatNumber(figures.orderCount)}
-          remark={t('home.submittedOrAccepted')}
+          remark={t('home.placed')}
         />
         <Stat
           label={t('home.customers')}
