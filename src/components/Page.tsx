@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {ScrollView, type ScrollViewProps, StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/theme.context';
 import {SIZES} from '../utils/theme';
@@ -8,7 +8,7 @@ export function Page({
   maxWidth = SIZES.readable,
   contentContainerStyle,
   ...props
-}: ScrollViewProps & {maxWidth?: number}): ReactElement {
+}: ScrollViewProps & {maxWidth?: number; ref?: Ref<ScrollView>}): ReactElement {
   return (
     <ScrollView
       // Lets a keyboard scroll a page that has nothing else to focus.
