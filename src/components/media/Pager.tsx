@@ -7,7 +7,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   Easing,
@@ -27,6 +27,11 @@ const TURNS_AFTER = 70;
 const FLICK_SECONDS = 0.15;
 const GIVE_AT_THE_ENDS = 0.25;
 const ARROW_STEPS: Record<string, number> = {ArrowLeft: -1, ArrowRight: 1};
+
+/** A browser scrolls what is only hidden, to show whatever in it takes the focus. */
+export const CLIPPED = {
+  overflow: Platform.OS === 'web' ? 'clip' : 'hidden',
+} as ViewStyle;
 
 interface SlideProps extends PageSetting {
   at: number;
@@ -164,6 +169,6 @@ export function Pager(props: PagerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: {flex: 1, overflow: 'hidden'},
+  frame: {flex: 1, ...CLIPPED},
   noRing: {outlineStyle: 'solid', outlineWidth: 0},
 });

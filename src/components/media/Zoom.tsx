@@ -16,7 +16,7 @@ import Animated, {
 import type {Dimensions} from '../../../models/media';
 import {useDevice} from '../../context/device.context';
 import {DragGuardContext} from './drag-guard';
-import {GLIDE} from './Pager';
+import {CLIPPED, GLIDE} from './Pager';
 import {useHeldSwipe, usePageSetting} from './pager.context';
 import {
   fitted,
@@ -131,6 +131,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
+    ...CLIPPED,
   },
 });
