@@ -11,7 +11,7 @@ import {addDemoCatalogs} from './demo-catalogs';
 import {demoCustomers} from './demo-customers';
 import {demoOffers} from './demo-offers';
 import {addDemoOrders} from './demo-orders';
-import {storeDemoPictures} from './demo-pictures';
+import {type DemoPictures, storeDemoPictures} from './demo-pictures';
 import {demoProducts} from './demo-products';
 import {DEMO_LOGINS, DEMO_PASSWORD, type DemoPerson} from './logins';
 
@@ -61,15 +61,13 @@ async function addPeople(
   return ids;
 }
 
-/** Fills a database that has no company yet with a gift and home wholesaler. */
-export const loadDemoCompany = (services: Services): Promise<void> =>
+const writeDemoCompany = (
+  services: Services,
+  {logoUrl, bySku}: DemoPictures,
+): Promise<void> =>
   writeRecords(services, async workspace => {
-    if (await workspace.get('company', COMPANY_ID)) {
-      return;
-    }
     const random = new Random(1);
     const updatedAt = workspace.now;
-    const {logoUrl, bySku} = await storeDemoPictures(services);
     await workspace.put('company', {...COMPANY, logoUrl, updatedAt});
     const today = await workspace.today();
     const range = demoProducts(random, updatedAt);
@@ -106,3 +104,14 @@ export const loadDemoCompany = (services: Services): Promise<void> =>
       trade.customers,
     );
   });
+
+/** Fills a database that has no company yet with a gift and home wholesaler. */
+export async function loadDemoCompany(services: Services): Promise<void> {
+  const [company] = await services.records.read(snapshot =>
+    snapshot.get('company', [COMPANY_ID]),
+  );
+  if (!company) {
+    // Drawing can take longer than a transaction may stand idle.
+    await writeDemoCompany(services, await storeDemoPictures(services));
+  }
+}
