@@ -1,5 +1,7 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
 import path from 'node:path';
-import {build, createServer, type Rolldown} from 'vite';
+import {createServer} from 'vite';
 import {serveBrowserApp} from '../server/http/browser-app';
 import type {HttpServer} from '../server/http/http-server';
 
@@ -8,15 +10,12 @@ type Stop = () => Promise<void>;
 /** Serves the real build, which works offline, and builds it again at each change. */
 export async function serveRebuiltApp(server: HttpServer): Promise<Stop> {
   const outDir = path.resolve('.dev/app');
-  const watcher = (await build({
-    logLevel: 'error',
-    build: {outDir, watch: {}},
-  })) as Rolldown.RolldownWatcher;
-  await new Promise<void>(resolve =>
-    watcher.on('event', ({code}) => (code === 'END' ? resolve() : undefined)),
-  );
+  const builder = fork('dev/rebuild-app.mjs', [outDir], {execArgv: []});
+  await once(builder, 'message');
   await serveBrowserApp(server, outDir);
-  return () => watcher.close();
+  return async () => {
+    builder.kill();
+  };
 }
 
 /** Serves the source with hot reloading and React's warnings. It cannot start offline. */
