@@ -65,6 +65,9 @@ test('Home shows a rep what needs them, and starts an order', async ({
   await app.expectAccessible();
   await app.tap(/^Needs changes Corner Gifts/i);
   await expect(app.text(/was \$9.00 and is now \$10.00/).first()).toBeVisible();
+  await app.tap(/^Order details/);
+  await expect(app.text('Email is not set up')).toBeVisible();
+  await app.tap('Done');
   await app.tap('Back');
 
   await app.tap('New order');

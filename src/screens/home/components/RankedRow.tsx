@@ -27,7 +27,8 @@ export function RankedRow({
   rows,
   onOpen,
   row,
-}: Ranking & {row: Ranked}): ReactElement {
+  nameLines = 1,
+}: Ranking & {row: Ranked; nameLines?: number}): ReactElement {
   const {colors} = useTheme();
   const money = useMoney();
   const record = useRecord(entity, row.id);
@@ -39,7 +40,7 @@ export function RankedRow({
       </Text>
       <View className="flex-1 gap-1.5">
         <View className="flex-row gap-3">
-          <Text variant="row" numberOfLines={1} className="flex-1">
+          <Text variant="row" numberOfLines={nameLines} className="flex-1">
             {record?.name ?? row.name}
           </Text>
           <Text variant="row" isFigure>
@@ -77,6 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     minHeight: RANKED_ROW_HEIGHT,
+    paddingVertical: 6,
   },
   place: {minWidth: 18},
   chevron: {width: CHEVRON, marginRight: -6},

@@ -66,7 +66,7 @@ export function RankingCard({
     <ChartCard title={title}>
       <View>
         {ranking.rows.slice(0, ROWS_ON_CARD).map(row => (
-          <RankedRow key={row.id} {...ranking} row={row} />
+          <RankedRow key={row.id} {...ranking} row={row} nameLines={2} />
         ))}
       </View>
       {count > ROWS_ON_CARD && (

@@ -26,11 +26,11 @@ interface StatProps extends Remark {
   icon: IconName;
   accent: Accent;
   value: string;
+  variant: TextVariant;
 }
 
 function Stat(props: StatProps): ReactElement {
-  const {label, icon, accent, value, remark, tone = 'muted'} = props;
-  const variant: TextVariant = value.length > LONG_VALUE ? 'title' : 'total';
+  const {label, icon, accent, value, variant, remark, tone = 'muted'} = props;
   return (
     <Card
       role="group"
@@ -91,26 +91,33 @@ export function StatCards({
     period,
     periodsBefore(period, figures.firstMonth, 1),
   );
+  const total = money(figures.total);
+  const previous = money(figures.previousTotal);
+  const variant =
+    Math.max(total.length, previous.length) > LONG_VALUE ? 'title' : 'total';
   return (
     <CardRow shares={isWide && [3, 2]}>
       <CardRow shares={!isCompact && [1, 1]}>
         <Stat
+          variant={variant}
           label={t('home.sales')}
           icon="chart-line"
           accent="primary"
-          value={money(figures.total)}
+          value={total}
           {...describeChange(figures, before, isPast)}
         />
         <Stat
+          variant={variant}
           label={t(`home.previous.${period}`)}
           icon="history"
           accent="neutral"
-          value={money(figures.previousTotal)}
+          value={previous}
           remark={before}
         />
       </CardRow>
       <CardRow shares={[1, 1]}>
         <Stat
+          variant={variant}
           label={t('home.orders')}
           icon="clipboard-check-outline"
           accent="success"
@@ -118,6 +125,7 @@ export function StatCards({
           remark={t('home.placed')}
         />
         <Stat
+          variant={variant}
           label={t('home.customers')}
           icon="storefront-outline"
           accent="warning"

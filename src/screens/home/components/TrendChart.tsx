@@ -93,7 +93,8 @@ export function TrendChart({trend}: {trend: readonly Monthly[]}): ReactElement {
   const {colors} = useTheme();
   const money = useMoney();
   const [width, setWidth] = useState(0);
-  const [chosenIndex, setChosenIndex] = useState(trend.length - 1);
+  const lastIndex = trend.length - 1;
+  const [chosenIndex, setChosenIndex] = useState(lastIndex);
   const chosen = trend[chosenIndex];
   return (
     <ChartCard
@@ -126,6 +127,7 @@ export function TrendChart({trend}: {trend: readonly Monthly[]}): ReactElement {
               })}
               onPress={() => setChosenIndex(index)}
               onHoverIn={() => setChosenIndex(index)}
+              onHoverOut={() => setChosenIndex(lastIndex)}
               style={[
                 styles.target,
                 index === chosenIndex && {backgroundColor: colors.tint.primary},
