@@ -1,7 +1,9 @@
 import {aCustomer, aLine, anOrder, aProduct} from '../dev/testing/builders';
+import {signatureSchema} from '../models/order';
 import {reprice, withQuantity, withRowNote} from './drafts';
 import {buildPriceList} from './price-list';
 import {isPurchase, lastPurchases, reorderedRows} from './reorders';
+import {withPenAt} from './signatures';
 
 const TODAY = '2030-01-01';
 const line = aLine();
@@ -64,6 +66,16 @@ describe('a signature', () => {
     expect(after(withRowNote(signed, teapot.id, 'In blue'))).toBeUndefined();
     expect(reprice(raised, TODAY, signed).signature).toBeUndefined();
     expect(after({...signed, poNumber: 'PO-1'})).toBe(signature);
+  });
+
+  test('is one that the server takes, however far and long the pen goes', () => {
+    let path = '';
+    for (let step = 0; step < 9000; step++) {
+      const [x, y] = [Math.sin(step) * 2000, Math.cos(step) * 900];
+      path = withPenAt(path, step % 50 === 9 ? 'down' : 'along', x, y);
+    }
+    expect(path.length).toBeGreaterThan(39_000);
+    expect(signatureSchema.shape.path.safeParse(path).success).toBe(true);
   });
 
   test('can be given on a draft whose prices moved since it was saved', () => {
