@@ -17,13 +17,9 @@ export const hints = {
   bothToGo: '{{first}} and {{second}} to go',
   units_one: '{{count}} unit',
   units_other: '{{count, number}} units',
-  suggest: 'Suggest',
   suggestFor: 'Suggest products of {{name}}',
   suggestions_zero: '{{standing}}. There is nothing to suggest.',
   suggestions: '{{standing}}. Any one of these closes it.',
-  allMinimums_zero: 'Show all {{all}} minimums, all met',
-  allMinimums: 'Show all {{all}} minimums, {{count}} short',
-  fewerMinimums: 'Show fewer',
   add: 'Add {{count, number}}',
 };
 
@@ -34,6 +30,7 @@ export const reorder = {
   unchanged: 'Nothing has changed since.',
   productGone: '{{name}} no longer exists, and was left out.',
   productInactive: '{{name}} is no longer sold, and was left out.',
+  showAll: 'Show all',
   noted: 'Got it',
   boughtBefore: 'Bought before',
   bought: 'Bought {{qty, number}} on {{day}}',

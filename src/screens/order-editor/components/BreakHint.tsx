@@ -38,7 +38,7 @@ export function BreakHint(props: BreakHintProps): ReactElement | null {
       onPress={() => onApply(qty)}
       style={[
         styles.hint,
-        saving ? {backgroundColor: colors.primaryFill} : undefined,
+        {backgroundColor: saving ? colors.primaryFill : colors.tint.primary},
       ]}>
       <Text variant="smallBold" tone={saving ? 'onFill' : 'primary'}>
         {saving
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   hint: {
     justifyContent: 'center',
     minHeight: SIZES.target,
-    paddingHorizontal: 8,
+    paddingHorizontal: 10,
     paddingVertical: 4,
     borderRadius: RADII.field,
   },

@@ -1,116 +1,85 @@
 import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Order} from '../../../../models/order';
-import {minimumProgress} from '../../../../rules/hints';
-import {Button} from '../../../components/Button';
+import {type MinimumProgress, minimumProgress} from '../../../../rules/hints';
+import {IconButton} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
 import {selectPriceList} from '../../../features/products/products.selectors';
 import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector} from '../../../hooks/useStore';
-import {SIZES} from '../../../utils/theme';
 import {wordShortfalls} from '../word-shortfalls';
 import {SuggestionsSheet} from './SuggestionsSheet';
 
-const SHOWN_AT_FIRST = 2;
-
 interface MinimumBarProps {
-  lineId: string;
-  name: string;
-  share: number;
-  standing: string;
-  /** Left out once the minimum is met. */
-  onSuggest?: (lineId: string) => void;
+  group: MinimumProgress;
+  onSuggest: (lineId: string) => void;
 }
 
-const MinimumBar = memo(function Bar(props: MinimumBarProps): ReactElement {
-  const {lineId, name, share, standing, onSuggest} = props;
-  const {t} = useTranslation();
-  const accent = onSuggest ? 'warning' : 'success';
-  return (
-    <View className="flex-row items-center pl-4">
-      <View className="flex-1 gap-1 py-1">
-        <View className="flex-row gap-2">
-          <Text variant="smallBold" numberOfLines={1} className="flex-1">
+const isShort = (group: MinimumProgress): boolean =>
+  group.shortfalls.length > 0;
+
+const MinimumBar = memo(
+  function Bar({group, onSuggest}: MinimumBarProps): ReactElement {
+    const {t} = useTranslation();
+    const money = useMoney();
+    const {id, name} = group.line;
+    const accent = isShort(group) ? 'warning' : 'success';
+    return (
+      <Card style={styles.tile}>
+        <View className="grow pb-1 pr-2">
+          <Text variant="smallBold" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          <Text
-            variant="smallBold"
-            tone={accent}
-            isFigure
-            style={styles.standing}>
-            {standing}
+          <Text variant="smallBold" tone={accent} className="pb-1">
+            {wordShortfalls(group.shortfalls, money)}
           </Text>
+          <ProgressBar
+            label={t('hints.minimumOf', {name})}
+            share={group.share}
+            accent={accent}
+          />
         </View>
-        <ProgressBar
-          label={t('hints.minimumOf', {name})}
-          share={share}
-          accent={accent}
-        />
-      </View>
-      {onSuggest ? (
-        <Touchable
-          aria-label={t('hints.suggestFor', {name})}
-          onPress={() => onSuggest(lineId)}
-          style={styles.end}>
-          <Text variant="smallBold" tone="primary">
-            {t('hints.suggest')}
-          </Text>
-        </Touchable>
-      ) : (
-        <View style={styles.end}>
-          <Icon name="check-circle" tone="success" />
-        </View>
-      )}
-    </View>
-  );
-});
+        {isShort(group) && (
+          <IconButton
+            label={t('hints.suggestFor', {name})}
+            icon="lightbulb-on-outline"
+            kind="tinted"
+            onPress={() => onSuggest(id)}
+          />
+        )}
+      </Card>
+    );
+  },
+  ({group: a}, {group: b}) =>
+    a.line === b.line && a.qty === b.qty && a.subtotal === b.subtotal,
+);
 
-/** A bar toward each product line's minimum. Of many, those that are short come first. */
+/** A bar toward each product line's minimum, the short ones first. It stays one strip high however many there are. */
 export function Minimums({draft}: {draft: Order}): ReactElement | null {
-  const {t} = useTranslation();
-  const money = useMoney();
-  const all = minimumProgress(useAppSelector(selectPriceList), draft.lines);
-  const [showsAll, setShowsAll] = useState(false);
+  const groups = minimumProgress(
+    useAppSelector(selectPriceList),
+    draft.lines,
+  ).sort((a, b) => Number(isShort(b)) - Number(isShort(a)));
   const [askedId, setAskedId] = useState<string>();
-  if (all.length === 0) {
-    return null;
-  }
-  const short = all.filter(group => group.shortfalls.length > 0);
-  const asked = all.find(group => group.line.id === askedId);
-  const areMany = all.length > SHOWN_AT_FIRST + 1;
-  const shown =
-    areMany && !showsAll
-      ? [...new Set([...short, ...all])].slice(0, SHOWN_AT_FIRST)
-      : all;
-  return (
-    <Card className="py-1">
-      {shown.map(({line, share, shortfalls}) => (
-        <MinimumBar
-          key={line.id}
-          lineId={line.id}
-          name={line.name}
-          share={share}
-          standing={wordShortfalls(shortfalls, money)}
-          onSuggest={shortfalls.length > 0 ? setAskedId : undefined}
-        />
-      ))}
-      {areMany && (
-        <Button
-          label={
-            showsAll
-              ? t('hints.fewerMinimums')
-              : t('hints.allMinimums', {all: all.length, count: short.length})
-          }
-          kind="plain"
-          isSmall
-          onPress={() => setShowsAll(!showsAll)}
-        />
-      )}
+  const asked = groups.find(group => group.line.id === askedId);
+  return groups.length > 0 ? (
+    <>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.strip}>
+        {groups.map(group => (
+          <MinimumBar
+            key={group.line.id}
+            group={group}
+            onSuggest={setAskedId}
+          />
+        ))}
+      </ScrollView>
       {asked && (
         <SuggestionsSheet
           draft={draft}
@@ -118,16 +87,18 @@ export function Minimums({draft}: {draft: Order}): ReactElement | null {
           onClose={() => setAskedId(undefined)}
         />
       )}
-    </Card>
-  );
+    </>
+  ) : null;
 }
 
 const styles = StyleSheet.create({
-  standing: {maxWidth: '70%'},
-  end: {
+  strip: {flexGrow: 1, gap: 8},
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 84,
-    minHeight: SIZES.target,
+    padding: 5,
+    paddingLeft: 14,
   },
+  name: {maxWidth: 180},
 });

@@ -1,6 +1,7 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import type {ReorderChange} from '../../../../rules/reorders';
 import {Button} from '../../../components/Button';
 import {Notice} from '../../../components/Notice';
@@ -21,6 +22,7 @@ export const ReorderNotice = memo(function Report({
   const report = useAppSelector(
     state => state.currentOrder.reorderReports[orderId],
   );
+  const [showsAll, setShowsAll] = useState(false);
   if (!report) {
     return null;
   }
@@ -30,14 +32,23 @@ export const ReorderNotice = memo(function Report({
           name: change.name || t('problems.unnamedProduct'),
         })
       : wordProblem(change, money);
-  const changes = wordFirstFew(report.changes, word);
+  const all = report.changes.map(word);
+  const changes = showsAll ? all : wordFirstFew(report.changes, word);
   return (
     <Notice
       accent="primary"
       icon="repeat"
       title={t('reorder.copied', {label: report.sourceLabel})}
       details={changes.length > 0 ? changes : [t('reorder.unchanged')]}>
-      <View className="-m-2 items-end">
+      <View className="-m-2 flex-row justify-end">
+        {!shallowEqual(changes, all) && (
+          <Button
+            label={t('reorder.showAll')}
+            kind="plain"
+            isSmall
+            onPress={() => setShowsAll(true)}
+          />
+        )}
         <Button
           label={t('reorder.noted')}
           kind="plain"

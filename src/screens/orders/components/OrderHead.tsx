@@ -11,7 +11,8 @@ import {Card} from '../../../components/Card';
 import {Facts} from '../../../components/Facts';
 import {Notice} from '../../../components/Notice';
 import {Text} from '../../../components/Text';
-import {useRecord} from '../../../hooks/useStore';
+import {selectIsBuyerView} from '../../../features/orders/buyer-view';
+import {useAppSelector, useRecord} from '../../../hooks/useStore';
 import {formatDay} from '../../../utils/format';
 import {PdfButton} from '../../documents/components/PdfButton';
 import {OrderMailNotes} from '../../sharing/components/OrderMailNotes';
@@ -53,6 +54,7 @@ function OrderLinks({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const customer = useRecord('customers', order.customerId);
+  const isBuyerView = useAppSelector(selectIsBuyerView);
   const successor = useRecord('orders', order.convertedOrderId);
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -68,7 +70,7 @@ function OrderLinks({order}: {order: Order}): ReactElement {
           onPress={() => navigation.navigate('Order', {orderId: successor.id})}
         />
       )}
-      {customer && (
+      {customer && !isBuyerView && (
         <Button
           label={t('orders.openCustomer')}
           icon="storefront-outline"

@@ -16,7 +16,7 @@ export function RowDiscount({row}: {row: OrderLine}): ReactElement | null {
   const off = t('products.percentOff', {percent: formatNumber(row.percentOff)});
   return (
     <Text variant="smallBold" tone="success">
-      {`${off} · ${money(subtractAmounts(row.lineTotal, grossAmount(row)))}`}
+      {`${off} (${money(subtractAmounts(row.lineTotal, grossAmount(row)))})`}
     </Text>
   );
 }

@@ -21,6 +21,8 @@ import {
 import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector} from '../../../hooks/useStore';
 import {NewDraftSheet} from '../../order-editor/components/NewDraftSheet';
+import {HandheldScans} from '../../scanner/components/HandheldScans';
+import {useToastedScan} from '../../scanner/useToastedScan';
 
 /** Adds a quantity to the current order. With none open, it asks whose order to start. */
 export function AddToOrderBar({product}: {product: Product}): ReactElement {
@@ -28,6 +30,7 @@ export function AddToOrderBar({product}: {product: Product}): ReactElement {
   const money = useMoney();
   const attempt = useAttempt();
   const {toast} = useOverlays();
+  const scan = useToastedScan();
   const {name, casePack} = product;
   const orderId = useCurrentDraftId();
   const onOrder = useQuantityOnOrder(product.id);
@@ -47,45 +50,47 @@ export function AddToOrderBar({product}: {product: Product}): ReactElement {
     );
 
   return (
-    <FootBar>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="small" tone="muted">
-          {t('products.wouldMake', {
-            qty: row.qty,
-            price: money(row.unitPrice),
-            total: money(row.lineTotal),
-          })}
-        </Text>
-        {onOrder > 0 && (
-          <Badge
-            label={t('products.onOrder', {count: onOrder})}
-            accent="success"
-            icon="check"
+    <HandheldScans onCode={scan}>
+      <FootBar>
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text variant="small" tone="muted">
+            {t('products.wouldMake', {
+              qty: row.qty,
+              price: money(row.unitPrice),
+              total: money(row.lineTotal),
+            })}
+          </Text>
+          {onOrder > 0 && (
+            <Badge
+              label={t('products.onOrder', {count: onOrder})}
+              accent="success"
+              icon="check"
+            />
+          )}
+        </View>
+        <View className="flex-row items-center gap-3">
+          <Stepper
+            name={name}
+            qty={qty}
+            casePack={casePack}
+            least={casePack}
+            onChange={setQty}
+          />
+          <Button
+            label={t('products.addToOrder')}
+            icon="plus"
+            grow
+            onPress={() => (orderId ? addTo(orderId) : setStarting(true))}
+          />
+        </View>
+        {isStarting && (
+          <NewDraftSheet
+            type="order"
+            onStarted={addTo}
+            onClose={() => setStarting(false)}
           />
         )}
-      </View>
-      <View className="flex-row items-center gap-3">
-        <Stepper
-          name={name}
-          qty={qty}
-          casePack={casePack}
-          least={casePack}
-          onChange={setQty}
-        />
-        <Button
-          label={t('products.addToOrder')}
-          icon="plus"
-          grow
-          onPress={() => (orderId ? addTo(orderId) : setStarting(true))}
-        />
-      </View>
-      {isStarting && (
-        <NewDraftSheet
-          type="order"
-          onStarted={addTo}
-          onClose={() => setStarting(false)}
-        />
-      )}
-    </FootBar>
+      </FootBar>
+    </HandheldScans>
   );
 }

@@ -14,7 +14,7 @@ export function LastPurchase({
   const {t} = useTranslation();
   const last = useAppSelector(state => selectPurchases(state).get(productId));
   return last ? (
-    <Text variant="smallBold" tone="primary" numberOfLines={1}>
+    <Text variant="smallBold" tone="primary">
       {t('reorder.bought', {qty: last.qty, day: formatDay(last.day)})}
     </Text>
   ) : null;

@@ -30,6 +30,7 @@ import {
   useCurrentSale,
 } from '../../../hooks/useCurrentOrder';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
+import {SIZES} from '../../../utils/theme';
 import {arrangeProducts} from '../arrange-products';
 import {NoProducts} from './NoProducts';
 import {ProductRow} from './ProductRow';
@@ -105,7 +106,7 @@ export const ProductBrowser = memo(function Browser({
     <View className="flex-1">
       <View className="px-4 pb-1 pt-3">
         <SearchField
-          label={t('products.search')}
+          label={t(width < SIZES.compact ? 'common.search' : 'products.search')}
           value={typed}
           onChange={setTyped}>
           <IconButton

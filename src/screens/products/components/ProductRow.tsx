@@ -97,8 +97,16 @@ export const ProductRow = memo(function ProductRowCard({
         style={isTile ? styles.above : styles.beside}>
         <ProductPicture product={product} side={isTile ? undefined : 82} />
         <View style={isTile ? styles.caption : styles.card}>
-          {isTile && price}
-          <About product={product} percentOff={percentOff} />
+          {isTile && (
+            <View className="flex-row items-center justify-between gap-1">
+              {price}
+              {percentOff && <PromotionBadge percentOff={percentOff} />}
+            </View>
+          )}
+          <About
+            product={product}
+            percentOff={isTile ? undefined : percentOff}
+          />
         </View>
         {shape === 'flat' && price}
       </Touchable>
