@@ -7,6 +7,7 @@ import {Card} from '../../../components/Card';
 import {type Fact, Facts} from '../../../components/Facts';
 import {Page} from '../../../components/Page';
 import {useRecord} from '../../../hooks/useStore';
+import {LocationTag} from '../../map/components/LocationTag';
 import {Contacts} from './Contacts';
 
 export function CustomerDetails({
@@ -23,7 +24,7 @@ export function CustomerDetails({
   ]);
   return (
     <Page contentContainerStyle={styles.page}>
-      <Card className="p-4">
+      <Card className="gap-4 p-4">
         <Facts
           facts={[
             [
@@ -36,6 +37,7 @@ export function CustomerDetails({
             [t('orders.rep'), rep?.name],
           ]}
         />
+        <LocationTag customer={customer} isExplained />
       </Card>
       <Contacts customerId={customer.id} />
     </Page>
