@@ -48,6 +48,7 @@ import {
   type SharingState,
 } from './src/features/sharing/sharing.slice';
 import {syncSlice, type SyncState} from './src/features/sync/sync.slice';
+import {tripSlice, type TripState} from './src/features/trip/trip.slice';
 import {serverApi} from './src/services';
 import {Http} from './src/services/http.service';
 import {StoredBook} from './src/sync/book/stored-book';
@@ -64,6 +65,7 @@ export interface RootState {
   currentOrder: CurrentOrderState;
   sharing: SharingState;
   dashboard: DashboardState;
+  trip: TripState;
   book: BookState;
   media: MediaState;
   outbox: OutboxState;
@@ -122,6 +124,7 @@ const rootReducer = (
       dashboardSlice.reducer,
       KEPT_FIGURES,
     ),
+    trip: forUser.persist('trip', tripSlice.reducer),
     book: bookReducer,
     media: mediaSlice.reducer,
     outbox: outboxReducer,

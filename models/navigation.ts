@@ -17,7 +17,7 @@ export type ProductRoutes = Pick<RecordRoutes, 'Product'> & {
 
 export type CustomerRoutes = Pick<RecordRoutes, 'Customer'> & {
   /** `chosenId` is the record shown beside the list on a wide screen. */
-  CustomerList: {chosenId?: string} | undefined;
+  CustomerList: {chosenId?: string; view?: 'map' | 'trip'} | undefined;
 };
 
 export type OrderRoutes = {

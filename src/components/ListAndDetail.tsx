@@ -3,7 +3,7 @@ import {useLayout} from '../hooks/useLayout';
 import {EmptyState, type EmptyStateProps} from './EmptyState';
 import {Panes} from './Page';
 
-const LIST_WIDTH = 420;
+export const LIST_WIDTH = 420;
 
 interface ListAndDetailProps {
   /** The chosen record. */

@@ -1,6 +1,8 @@
 import type {ComponentType} from 'react';
 import type {CoreDevice} from './core-device';
 import type {FilePicker, ShareSheet} from './exchange';
+import type {MapViewProps} from './map-view';
+import type {FindPosition} from './positioning';
 import type {Printing} from './printing';
 import type {VideoViewProps, WatchWheel} from './media';
 import type {Scanning} from './scanning';
@@ -32,6 +34,8 @@ export interface Device extends CoreDevice {
   DateInput: ComponentType<DateInputProps>;
   VideoView: ComponentType<VideoViewProps>;
   watchWheel?: WatchWheel;
+  MapView: ComponentType<MapViewProps>;
+  findPosition: FindPosition;
   findOfflineGaps(): Promise<OfflineGap[]>;
   /** The schemes that a typed server address may have. */
   serverSchemes: readonly ('https' | 'http')[];

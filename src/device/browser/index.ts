@@ -4,10 +4,12 @@ import {connectivity} from './connectivity';
 import {DateInput} from './DateInput';
 import {filePicker} from './file-picker';
 import {findFreeBytes, openMediaFolder} from './media-folder';
+import {MapView} from './MapView';
 import {notifications} from './notifications';
 import {findOfflineGaps} from './offline-readiness';
 import {printing} from './printing';
 import {scanning} from './scanning';
+import {findPosition} from './positioning';
 import {secureStore} from './secure-store';
 import {shareSheet} from './share-sheet';
 import {VideoView} from './VideoView';
@@ -27,6 +29,8 @@ export const browserDevice: Device = {
   printing,
   scanning,
   DateInput,
+  MapView,
+  findPosition,
   VideoView,
   watchWheel,
   findOfflineGaps,

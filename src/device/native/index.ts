@@ -5,9 +5,11 @@ import {connectivity} from './connectivity';
 import {DateInput} from './DateInput';
 import {filePicker} from './file-picker';
 import {findFreeBytes, openMediaFolder} from './media-folder';
+import {MapView} from './MapView';
 import {notifications} from './notifications';
 import {printing} from './printing';
 import {scanning} from './scanning';
+import {findPosition} from './positioning';
 import {secureStore} from './secure-store';
 import {shareSheet} from './share-sheet';
 import {VideoView} from './VideoView';
@@ -25,6 +27,8 @@ export const nativeDevice: Device = {
   printing,
   scanning,
   DateInput,
+  MapView,
+  findPosition,
   VideoView,
   // An installed app has its code and its storage for good.
   findOfflineGaps: async () => [],

@@ -5,6 +5,7 @@ import {common, shell} from './common';
 import {address, contacts, customers} from './customers';
 import {documents} from './documents';
 import {home} from './home';
+import {map, trip} from './map';
 import {media} from './media';
 import {editor, orders, problems} from './orders';
 import {products, quantity} from './products';
@@ -29,6 +30,7 @@ export const en = {
   entities,
   home,
   hints,
+  map,
   media,
   orders,
   paste,
@@ -45,5 +47,6 @@ export const en = {
   signature,
   signIn,
   sync,
+  trip,
   validation,
 };
