@@ -9,13 +9,13 @@ import {
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {useTheme} from '../../context/theme.context';
 import {type MapMarker, type MapViewProps, MARKER} from '../../device/map-view';
 import {type Camera, offsetOf} from '../../features/map/camera';
 import type {DragGuard} from '../media/drag-guard';
 import {Touchable} from '../Touchable';
 import {Steering} from './steering';
 import {SvgScene} from './SvgScene';
+import {useMapColors} from './useMapColors';
 
 interface PlacedMarkerProps {
   marker: MapMarker;
@@ -54,7 +54,7 @@ export function SvgMap({
   onMove,
   ref,
 }: MapViewProps & {ref?: Ref<Steering>}): ReactElement {
-  const backgroundColor = useTheme().colors.map.water;
+  const backgroundColor = useMapColors().water;
   const [camera, setCamera] = useState(destination);
   const [steering] = useState(() => new Steering(destination, setCamera));
   const gestures = useMemo(() => steering.gesturesFor(size), [steering, size]);

@@ -12,6 +12,7 @@ import {
   type Town,
 } from '../../features/map/tiles';
 import {LINE_WIDTHS, townKey, townStyle} from './map-style';
+import {useMapColors} from './useMapColors';
 
 /** It takes its paint from its group, so a zoom leaves it as it is. */
 const Outline = memo(function Drawn({paths}: {paths: Points[]}): ReactElement {
@@ -25,7 +26,7 @@ const TileShapes = memo(function Shapes({
   tile: Tile;
   origin: Camera;
 }): ReactElement {
-  const {map} = useTheme().colors;
+  const map = useMapColors();
   const shores = useMemo(() => tile.land.flat(), [tile]);
   const {x, y} = offsetOf(pointInWorld(tile, 0, 0), origin);
   const scale = worldWidth(origin.zoom - tile.z) / EXTENT;
@@ -59,6 +60,7 @@ const TownName = memo(function Name({
   origin: Camera;
 }): ReactElement {
   const {colors} = useTheme();
+  const map = useMapColors();
   const {color, ...font} = townStyle(town, origin.zoom, colors);
   const {x, y} = offsetOf(town, origin);
   const text = {
@@ -72,7 +74,7 @@ const TownName = memo(function Name({
       <Text
         {...text}
         fill="none"
-        stroke={colors.map.land}
+        stroke={map.land}
         strokeWidth={3}
         strokeLinejoin="round">
         {town.name}

@@ -9,6 +9,7 @@ import NativeMap, {
   type Region,
 } from 'react-native-maps';
 import {LINE_WIDTHS, townKey, townStyle} from '../../components/map/map-style';
+import {useMapColors} from '../../components/map/useMapColors';
 import {useTheme} from '../../context/theme.context';
 import {
   EXTENT,
@@ -32,7 +33,7 @@ const PIN_OFFSET = {x: 0, y: MARKER.foot - MARKER.height / 2};
 const NAME_OFFSET = {x: 0, y: 8};
 
 const TileShapes = memo(function Shapes({tile}: {tile: Tile}): ReactElement {
-  const {map} = useTheme().colors;
+  const map = useMapColors();
   const onGlobe = (path: Path): LatLng[] =>
     path.map(([x, y]) => toLatLng(pointInWorld(tile, x, y)));
   return (

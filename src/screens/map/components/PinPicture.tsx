@@ -1,5 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import Svg, {Circle, Path, Rect, Text} from 'react-native-svg';
+import {useMapColors} from '../../../components/map/useMapColors';
 import {useTheme} from '../../../context/theme.context';
 import {MARKER} from '../../../device/map-view';
 import {FONTS} from '../../../utils/theme';
@@ -83,7 +84,8 @@ export const PinPicture = memo(function Picture({
 }: PinPictureProps): ReactElement {
   const {colors} = useTheme();
   const isCluster = count > 1;
-  const stopFill = isDone ? colors.map.doneStop : colors.map.stop;
+  const map = useMapColors();
+  const stopFill = isDone ? map.doneStop : map.stop;
   const text = isCluster ? String(count) : numbers;
   return (
     <Svg {...FRAME}>
@@ -119,7 +121,7 @@ export const PinPicture = memo(function Picture({
 
 export function HerePicture(): ReactElement {
   const {colors} = useTheme();
-  const dot = {cx: MIDDLE, cy: TIP, fill: colors.map.here};
+  const dot = {cx: MIDDLE, cy: TIP, fill: useMapColors().here};
   return (
     <Svg {...FRAME}>
       <Circle {...dot} r={MARKER.foot} opacity={0.35} />

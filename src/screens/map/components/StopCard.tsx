@@ -9,7 +9,7 @@ import {Card} from '../../../components/Card';
 import {Checkbox} from '../../../components/Checkbox';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
-import {useTheme} from '../../../context/theme.context';
+import {useMapColors} from '../../../components/map/useMapColors';
 import {stopRemoved, stopTicked} from '../../../features/trip/trip.slice';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {formatDistance} from '../format-distance';
@@ -29,7 +29,7 @@ export function StopCard({
   const {id: customerId, name} = customer;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {map} = useTheme().colors;
+  const map = useMapColors();
   const address = pinnedAddress(customer);
   return (
     <Card
