@@ -45,7 +45,7 @@ test('a company goes from an empty database to an accepted, exported order throu
   await office.tap(/^Riley Rep/);
   await nextStep('Enter your company details');
   await expect(office.button(/^Time zone: Chicago/)).toBeVisible();
-  await pick(office, 'Currency', 'ireland', /^EUR/);
+  await pick(office, 'Currency', 'france');
   await saveForm(office, {
     'Company name': 'Hearth & Home',
     'Order number prefix': 'HH-',
@@ -117,20 +117,22 @@ test('the console checks a manager’s edits, offline too, and shows one that th
   await app.tab('Inventory');
   await app.tap('Sort by Stock');
   await app.field('Stock of Jug').focus();
-  await keyboard.type('5000\n12x\t-3\n');
+  await keyboard.type('5000\n12x');
+  await keyboard.press('Tab');
+  await keyboard.type('-3\n');
   await expect(app.toast).toContainText('The stock of Mug was not changed');
   await app.expectAccessible();
 
   await app.tab('Price tiers');
   await app.tap('New price tier');
-  await pick(app, 'Product', 'tea-1', /^Teapot/);
+  await pick(app, 'Product', 'tea-1');
   await saveForm(app, {'From quantity': '12', 'Unit price': '9'});
   await app.tap('Add or import');
   await app.tap('New price tier');
   await app.fill({'From quantity': '12', 'Unit price': '8.125'});
   await app.tap('Save');
   await expect(app.role('alert')).toContainText('already starts here');
-  await pick(app, 'Customer', 'corner', /^Corner Gifts/);
+  await pick(app, 'Customer', 'corner');
   await app.tap('Save');
   await app.tap(/^Teapot.*Everyone/);
   await app.tap('Delete');
@@ -164,11 +166,32 @@ test('the console checks a manager’s edits, offline too, and shows one that th
   await app.sync();
   await expect(app.role('alert')).toBeHidden();
 
+  // What a sync brings while a form is open outlasts that form's Save.
+  await app.tap(/^Teapot/);
+  await app.fill({'Base price': '11'});
+  const stocked = (await manager.pull()).changes.products.find(
+    ({id}) => id === teapot.id,
+  );
+  expect(stocked.stockQty).toBe(-3);
+  await manager.store([
+    put('products', {
+      ...stocked,
+      name: 'Big Teapot',
+      stockQty: 77,
+      updatedAt: '2999-01-01T00:00:00Z',
+    }),
+  ]);
+  await app.setOffline(true);
+  await app.setOffline(false);
+  await expect(app.page.getByText('Big Teapot')).toBeVisible();
+  await app.tap('Save');
+  await app.sync();
+
   const {products, priceTiers, promotions} = (await manager.pull()).changes;
   expect(Object.fromEntries(products.map(it => [it.sku, it]))).toMatchObject({
     'JUG-2': {basePrice: '12.00', stockQty: 5000},
     'MUG-6': {stockQty: 1000, active: false},
-    'TEA-1': {stockQty: -3},
+    'TEA-1': {basePrice: '11.00', stockQty: 77},
   });
   expect(priceTiers).toMatchObject([
     {

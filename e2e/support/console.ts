@@ -16,9 +16,9 @@ export async function saveForm(app, fields) {
   await expect(app.page.getByRole('dialog', {name: title})).toBeHidden();
 }
 
-/** Chooses from the searchable list behind a field. */
-export async function pick(app, label, query, choice) {
+/** Chooses the one match in the searchable list behind a field. */
+export async function pick(app, label, query) {
   await app.tap(new RegExp(`^${label}:`));
   await app.search(query);
-  await app.tap(choice);
+  await app.page.keyboard.press('Enter');
 }

@@ -21,6 +21,7 @@ const setFields =
           const record = selectRecord(getState(), entity, id);
           return record && appliesTo(record) ? [{...record, ...fields}] : [];
         }),
+        {assigns: 'assignedRepId' in fields},
       ),
     );
 
@@ -58,11 +59,8 @@ export const assignTo =
       ),
     );
     await dispatch(
-      setFields(
-        'orders',
-        orderIds,
-        {assignedRepId},
-        it => it.assignedRepId !== assignedRepId && isServerOwned(it.status),
+      setFields('orders', orderIds, {assignedRepId}, it =>
+        isServerOwned(it.status),
       ),
     );
   };

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Customer} from '../../../../models/customer';
 import {Badge} from '../../../components/Badge';
@@ -51,6 +51,10 @@ export function CustomersSection(): ReactElement {
   const byRep = useByRep();
   const selection = useSelection();
   const [added, setAdded] = useState<Customer>();
+  const open = useCallback(
+    ({id}: Customer) => navigation.navigate('Customer', {customerId: id}),
+    [navigation],
+  );
 
   const renderControl = (
     customer: Customer | undefined,
@@ -73,7 +77,7 @@ export function CustomersSection(): ReactElement {
         grouping={byRep}
         columns={useMemo(() => columnsOf(t, byRep), [t, byRep])}
         renderControl={renderControl}
-        onPressRow={({id}) => navigation.navigate('Customer', {customerId: id})}
+        onPressRow={open}
         add={{label: t('customers.add'), onPress: chosen.add}}
         sheetKind="customers"
         foot={

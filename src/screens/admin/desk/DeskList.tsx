@@ -11,7 +11,6 @@ import {Text} from '../../../components/Text';
 import {useAdminNavigation} from '../../../navigations/admin.routes';
 import {ORDER_CARD_HEIGHT, OrderCard} from '../../orders/components/OrderCard';
 import {HandOverCard} from '../../spreadsheets/components/HandOverCard';
-import {RefusedChanges} from '../components/RefusedChanges';
 import {SelectionBox} from '../components/SelectionControls';
 import type {Finder} from '../hooks/useFinder';
 import {groupNamer, useByRep} from '../hooks/useGroupings';
@@ -29,7 +28,7 @@ export function DeskList({
   chosenId,
   onOpen,
 }: DeskListProps): ReactElement {
-  const {controls, found, isNarrowed, listRef} = finder;
+  const {found, isNarrowed, listRef} = finder;
   const {t} = useTranslation();
   const navigation = useAdminNavigation();
   const selection = useSelection();
@@ -55,8 +54,6 @@ export function DeskList({
   );
   return (
     <View className="flex-1">
-      <RefusedChanges entity="orders" />
-      {controls}
       <View className="flex-row items-center px-1">
         {found.length > 0 && (
           <SelectionBox selection={selection} items={found} />

@@ -59,12 +59,12 @@ export function DeskOrder({order, onNext}: DeskOrderProps): ReactElement {
           details={[t('admin.desk.recoveredMessage')]}
         />
       )}
-      <View className="flex-row items-center gap-2">
-        <Text variant="small" tone="muted" numberOfLines={2} className="flex-1">
-          {holder
-            ? t('admin.assign.assignedTo', {name: holder.name})
-            : t('admin.assign.nobody')}
-        </Text>
+      <Text variant="small" tone="muted">
+        {holder
+          ? t('admin.assign.assignedTo', {name: holder.name})
+          : t('admin.assign.nobody')}
+      </Text>
+      <View className="flex-row gap-2">
         <AssignButton what={label} orderIds={[order.id]} />
         {canMove(order.status, 'rejected', 'manager') && (
           <Button
@@ -74,8 +74,8 @@ export function DeskOrder({order, onNext}: DeskOrderProps): ReactElement {
             onPress={() => setRejecting(true)}
           />
         )}
+        {mainAction && <Button {...mainAction} isSmall grow />}
       </View>
-      {mainAction && <Button {...mainAction} />}
       {isRejecting && (
         <RejectSheet order={order} onClose={() => setRejecting(false)} />
       )}

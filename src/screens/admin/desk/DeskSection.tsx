@@ -1,6 +1,8 @@
 import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {Order} from '../../../../models/order';
+import {Divider} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Panes} from '../../../components/Page';
 import {
@@ -10,15 +12,15 @@ import {
 import {searchOrders} from '../../../features/orders/orders.selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useAdminNavigation} from '../../../navigations/admin.routes';
+import {RefusedChanges} from '../components/RefusedChanges';
 import {useChosen} from '../hooks/useChosen';
 import {type Filter, KEEP_ALL, useFinder} from '../hooks/useFinder';
 import {useByRep} from '../hooks/useGroupings';
-import {useSectionWidth} from '../hooks/useSectionWidth';
+import {useIsRoomy} from '../hooks/useSectionWidth';
 import {DeskList} from './DeskList';
 import {DeskOrder} from './DeskOrder';
 
-const LIST_WIDTH = 410;
-const TWO_PANES = 780;
+const LIST_WIDTH = 400;
 
 const TRAYS: readonly Filter<Order>[] = [
   {label: 'admin.desk.undecided', keeps: isUndecided},
@@ -41,7 +43,7 @@ const RECOVERED: Filter<Order> = {
 export function DeskSection(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAdminNavigation();
-  const hasTwoPanes = useSectionWidth() >= TWO_PANES;
+  const hasTwoPanes = useIsRoomy();
   const orders = useAppSelector(selectDeskOrders);
   const {record, open} = useChosen('orders');
   const finder = useFinder({
@@ -66,28 +68,34 @@ export function DeskSection(): ReactElement {
       onNext={next && (() => open(next))}
     />
   );
-  if (!hasTwoPanes) {
-    return (
-      detail ?? (
-        <DeskList finder={finder} chosenId={undefined} onOpen={openOver} />
-      )
-    );
+  if (detail && !hasTwoPanes) {
+    return detail;
   }
-  return (
-    <Panes
-      fixed="start"
-      width={LIST_WIDTH}
-      start={<DeskList finder={finder} chosenId={chosen?.id} onOpen={open} />}
-      end={
-        detail ?? (
-          <EmptyState
-            icon="clipboard-text-outline"
-            accent="neutral"
-            title={t('orders.chooseTitle')}
-            message={t('admin.desk.chooseMessage')}
-          />
-        )
-      }
+  const prompt = (
+    <EmptyState
+      icon="clipboard-text-outline"
+      accent="neutral"
+      title={t('orders.chooseTitle')}
+      message={t('admin.desk.chooseMessage')}
     />
+  );
+  return (
+    <>
+      <RefusedChanges entity="orders" />
+      <View className="pb-2">{finder.controls}</View>
+      <Divider />
+      <Panes
+        fixed="start"
+        width={LIST_WIDTH}
+        start={
+          <DeskList
+            finder={finder}
+            chosenId={chosen?.id}
+            onOpen={hasTwoPanes ? open : openOver}
+          />
+        }
+        end={hasTwoPanes && (detail ?? (finder.found.length > 0 && prompt))}
+      />
+    </>
   );
 }

@@ -9,10 +9,12 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {type FlatList, View} from 'react-native';
+import {type FlatList, StyleSheet, View} from 'react-native';
 import {Chips} from '../../../components/Chips';
 import {SearchField} from '../../../components/SearchField';
+import {SIZES} from '../../../utils/theme';
 import {FilterChip, type Grouping} from '../components/FilterChip';
+import {useIsRoomy} from './useSectionWidth';
 
 export interface Filter<Item> {
   label: ParseKeys;
@@ -59,6 +61,7 @@ export function useFinder<Item>({
   grouping,
 }: FinderOptions<Item>): Finder<Item> {
   const {t} = useTranslation();
+  const isAbreast = useIsRoomy() && filters !== undefined;
   const listRef = useRef<FlatList<Item>>(null);
   const [typed, setTyped] = useState('');
   const firstFilter = filters?.[0] ?? KEEP_ALL;
@@ -82,27 +85,40 @@ export function useFinder<Item>({
   );
 
   const controls = (
-    <>
-      <View className="px-4 pb-1 pt-3">
+    <View style={[styles.controls, isAbreast && styles.abreast]}>
+      <View style={isAbreast ? styles.searchBeside : styles.searchAbove}>
         <SearchField label={searchLabel} value={typed} onChange={setTyped} />
       </View>
       {filters && (
-        <Chips
-          label={t('admin.filter')}
-          choices={filters.map(({label}, value) => ({value, label: t(label)}))}
-          value={filters.indexOf(filter)}
-          onChange={index => setFilter(filters[index] ?? KEEP_ALL)}>
-          {grouping && (
-            <FilterChip
-              grouping={grouping}
-              groupId={groupId}
-              onChange={setGroupId}
-            />
-          )}
-        </Chips>
+        <View className="shrink">
+          {' '}
+          <Chips
+            label={t('admin.filter')}
+            choices={filters.map(({label}, value) => ({
+              value,
+              label: t(label),
+            }))}
+            value={filters.indexOf(filter)}
+            onChange={index => setFilter(filters[index] ?? KEEP_ALL)}>
+            {grouping && (
+              <FilterChip
+                grouping={grouping}
+                groupId={groupId}
+                onChange={setGroupId}
+              />
+            )}
+          </Chips>
+        </View>
       )}
-    </>
+    </View>
   );
   const isNarrowed = Boolean(query || groupId) || filter !== firstFilter;
   return {controls, found, isNarrowed, listRef};
 }
+
+const styles = StyleSheet.create({
+  controls: {rowGap: 4, paddingTop: 12},
+  abreast: {flexDirection: 'row', alignItems: 'center', paddingBottom: 4},
+  searchAbove: {paddingHorizontal: SIZES.pagePadding},
+  searchBeside: {flex: 1, minWidth: 240, paddingLeft: SIZES.pagePadding},
+});

@@ -38,7 +38,7 @@ function useColumns(): RecordColumn<ProductLine>[] {
         cell: ({minOrderAmount}) =>
           minOrderAmount ? money(minOrderAmount) : NO_VALUE,
         sortKey: line => toUnits(line.minOrderAmount ?? ZERO),
-        width: 130,
+        flex: 1.8,
         isFigure: true,
       },
       {
@@ -46,8 +46,8 @@ function useColumns(): RecordColumn<ProductLine>[] {
         cell: ({minOrderQty}) =>
           minOrderQty ? formatNumber(minOrderQty) : NO_VALUE,
         sortKey: line => line.minOrderQty ?? 0,
+        flex: 1.5,
         isFigure: true,
-        isExtra: true,
       },
     ];
   }, [t, money, products]);

@@ -52,7 +52,7 @@ export function ProductsSection(): ReactElement {
         title: t('admin.products.price'),
         cell: product => money(product.basePrice),
         sortKey: product => toUnits(product.basePrice),
-        width: 110,
+        width: 96,
         isFigure: true,
       },
     ],
