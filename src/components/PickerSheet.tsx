@@ -85,6 +85,9 @@ export function PickerSheet<Item extends {id: string}>(
           label={t('common.search')}
           value={query}
           onChange={setQuery}
+          onEnter={() =>
+            found.length === 1 && found.forEach(item => onPick(item))
+          }
         />
       </View>
       {props.filters}

@@ -11,6 +11,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChange: (query: string) => void;
+  onEnter?: () => void;
   /** Buttons beside the field. */
   children?: ReactNode;
 }
@@ -19,6 +20,7 @@ export function SearchField({
   label,
   value,
   onChange,
+  onEnter,
   children,
 }: SearchFieldProps): ReactElement {
   const {t} = useTranslation();
@@ -35,6 +37,7 @@ export function SearchField({
           placeholder={label}
           value={value}
           onChangeText={onChange}
+          onSubmitEditing={onEnter}
           onFocus={() => setFocus(true)}
           onBlur={() => setFocus(false)}
           autoCapitalize="none"

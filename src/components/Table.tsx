@@ -1,4 +1,5 @@
 import {
+  memo,
   type ReactElement,
   type ReactNode,
   type Ref,
@@ -87,6 +88,44 @@ interface TableProps<Item> {
   ref?: Ref<FlatList<Item>>;
 }
 
+function Cells<Item>({
+  item,
+  below,
+  columns,
+  onPressRow,
+}: Pick<TableProps<Item>, 'columns' | 'onPressRow'> & {
+  item: Item;
+  below: Item | undefined;
+}): ReactElement {
+  const cells = columns.map(column => {
+    const content = column.cell(item, below);
+    return (
+      <View key={column.title} style={cellStyle(column)}>
+        {typeof content === 'string' ? (
+          <Text
+            variant="small"
+            isFigure={column.isFigure}
+            numberOfLines={2}
+            className="shrink">
+            {content}
+          </Text>
+        ) : (
+          content
+        )}
+      </View>
+    );
+  });
+  return onPressRow ? (
+    <Touchable onPress={() => onPressRow(item)} style={styles.row}>
+      {cells}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{cells}</View>
+  );
+}
+
+const TableRow = memo(Cells) as typeof Cells;
+
 /** A sortable table that scrolls under its headings. It needs a parent of bounded height. */
 export function Table<Item extends {id: string}>(
   props: TableProps<Item>,
@@ -100,38 +139,17 @@ export function Table<Item extends {id: string}>(
     [items, sortKey, sort],
   );
 
-  function renderRow({item, index}: ListRenderItemInfo<Item>): ReactElement {
-    const cells = columns.map(column => {
-      const content = column.cell(item, sorted[index + 1]);
-      return (
-        <View key={column.title} style={cellStyle(column)}>
-          {typeof content === 'string' ? (
-            <Text
-              variant="small"
-              isFigure={column.isFigure}
-              numberOfLines={2}
-              className="shrink">
-              {content}
-            </Text>
-          ) : (
-            content
-          )}
-        </View>
-      );
-    });
-    return (
-      <View className="flex-row items-center">
-        {renderControl?.(item)}
-        {onPressRow ? (
-          <Touchable onPress={() => onPressRow(item)} style={styles.row}>
-            {cells}
-          </Touchable>
-        ) : (
-          <View style={styles.row}>{cells}</View>
-        )}
-      </View>
-    );
-  }
+  const renderRow = ({item, index}: ListRenderItemInfo<Item>): ReactElement => (
+    <View className="flex-row items-center">
+      {renderControl?.(item)}
+      <TableRow
+        item={item}
+        below={sorted[index + 1]}
+        columns={columns}
+        onPressRow={onPressRow}
+      />
+    </View>
+  );
 
   return (
     <Card className="shrink overflow-hidden">

@@ -37,6 +37,7 @@ const queue =
     entity: Entity,
     op: 'put' | 'delete',
     records: readonly Assignable[],
+    assigns?: boolean,
   ): AppThunk<Promise<void>> =>
   async (dispatch, getState, {outbox, device}) => {
     const state = getState();
@@ -62,7 +63,9 @@ const queue =
         place: op === 'put' && unsent ? unsent.place : outbox.nextPlace(),
         state: 'queued',
         assigns:
-          unsent?.assigns || record.assignedRepId !== edited?.assignedRepId,
+          assigns ||
+          unsent?.assigns ||
+          record.assignedRepId !== edited?.assignedRepId,
         seenReturn:
           entity === 'orders' ? selectSeenReturn(state, record.id) : undefined,
       } as OutboxEntry;
@@ -75,7 +78,9 @@ const queue =
 export const saveRecords = <E extends Entity>(
   entity: E,
   records: readonly Unstamped<E>[],
-): AppThunk<Promise<void>> => queue(entity, 'put', records);
+  /** Sends their rep even if it looks unchanged here. */
+  {assigns}: {assigns?: boolean} = {},
+): AppThunk<Promise<void>> => queue(entity, 'put', records, assigns);
 
 export const saveRecord = <E extends Entity>(
   entity: E,
