@@ -4,7 +4,7 @@ import {
   type PdfPagesReply,
   type PdfPagesRequest,
 } from '../../../models/pdf-pages';
-import {sortByText} from '../../../rules/search';
+import {inViewOrder} from '../../../rules/photo-names';
 import type {AppThunk} from '../../../store';
 import type {PickedFile} from '../../device/exchange';
 import {failureOf} from '../../services/failure';
@@ -26,11 +26,20 @@ export interface PageImport {
 
 export const isPdf = ({name}: PickedFile): boolean => /\.pdf$/i.test(name);
 
+/** A PDF's upload counts as a quarter of the work on it. */
+export function shareOfFile({
+  files: [file],
+  mediaId,
+  share,
+}: PageImport): number {
+  if (mediaId) {
+    return (1 + 3 * share) / 4;
+  }
+  return file && isPdf(file) ? share / 4 : share;
+}
+
 export const newImport = (files: readonly PickedFile[]): PageImport => ({
-  // "page 2" comes before "page 10".
-  files: sortByText(files, ({name}) =>
-    name.replace(/\d+/g, digits => digits.padStart(12, '0')),
-  ),
+  files: inViewOrder(files),
   share: 0,
   pdfPagesAdded: 0,
   pages: 0,

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,8 +7,10 @@ import type {Catalog} from '../../../models/catalog';
 import type {RootRoutes} from '../../../models/navigation';
 import {type Spread, spreadsOf} from '../../../rules/spreads';
 import {IconButton} from '../../components/Button';
+import {DragSurface} from '../../components/DragSurface';
 import {Pager} from '../../components/media/Pager';
 import {Screen} from '../../components/shell/Screen';
+import {useTheme} from '../../context/theme.context';
 import {selectIsBuyerView} from '../../features/orders/buyer-view';
 import {selectIsManager} from '../../features/session/session.selectors';
 import {useLayout} from '../../hooks/useLayout';
@@ -34,6 +37,8 @@ function Viewer({
   const {t} = useTranslation();
   const {width, height} = useWindowDimensions();
   const {isCompact} = useLayout();
+  const backgroundColor = useTheme().colors.tint.neutral;
+  const isFocused = useIsFocused();
   const maySend = !useAppSelector(selectIsBuyerView);
   const {id, title, pages} = catalog;
   const [wanted, setWanted] = useState(
@@ -60,21 +65,23 @@ function Viewer({
   }, [navigation, pageIndex]);
 
   const pager = (
-    <Pager
-      label={title}
-      takesFocus
-      count={spreads.length}
-      index={spreadIndex}
-      onIndexChange={index => setWanted(spreadAt(index)[0])}
-      renderPage={index => (
-        <SpreadView
-          spread={spreadAt(index)}
-          pages={pages}
-          shapes={shapes}
-          onMeasured={onMeasured}
-        />
-      )}
-    />
+    <DragSurface>
+      <Pager
+        label={title}
+        takesFocus={isFocused}
+        count={spreads.length}
+        index={spreadIndex}
+        onIndexChange={index => setWanted(spreadAt(index)[0])}
+        renderPage={index => (
+          <SpreadView
+            spread={spreadAt(index)}
+            pages={pages}
+            shapes={shapes}
+            onMeasured={onMeasured}
+          />
+        )}
+      />
+    </DragSurface>
   );
   if (isFullScreen) {
     return (
@@ -86,18 +93,24 @@ function Viewer({
     icon: 'send-outline',
     onPress: () => setSending(true),
   } as const;
+  const enlarge = {
+    label: t('catalogs.fullScreen'),
+    icon: 'fullscreen',
+    onPress: () => setFullScreen(true),
+  } as const;
+  const actions = maySend ? [send, enlarge] : [enlarge];
   return (
-    <Screen title={title} menu={maySend ? [send] : []}>
+    <Screen title={title} menu={isCompact ? actions : []}>
       <DraftSwitcher />
-      <View className="flex-1 py-2">{pager}</View>
+      <View className="flex-1 py-2" style={{backgroundColor}}>
+        {pager}
+      </View>
       <PageBar pages={pages} open={spreadAt(spreadIndex)} onChoose={setWanted}>
-        {maySend && !isCompact && <IconButton {...send} />}
-        <IconButton
-          label={t('catalogs.fullScreen')}
-          icon="fullscreen"
-          onPress={() => setFullScreen(true)}
-        />
-        <CurrentOrderPill />
+        {!isCompact &&
+          actions.map(action => <IconButton key={action.icon} {...action} />)}
+        <View className="shrink">
+          <CurrentOrderPill isCompact />
+        </View>
       </PageBar>
       {isSending && (
         <SendSheet catalogId={id} onClose={() => setSending(false)} />

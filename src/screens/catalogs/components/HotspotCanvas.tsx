@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import type {Box, Point} from '../../../../rules/boxes';
 import {type Grip, gripAt} from '../../../../rules/hotspots';
+import {DragSurface} from '../../../components/DragSurface';
 import {useTheme} from '../../../context/theme.context';
 import {SIZES} from '../../../utils/theme';
 import {HotspotOutlines} from './HotspotOutlines';
@@ -81,20 +82,22 @@ export function HotspotCanvas({
     shown[dragged.index] = {...spots[dragged.index], ...dragged.box};
   }
   return (
-    <GestureDetector gesture={drag}>
-      <View
-        collapsable={false}
-        onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}
-        style={styles.room}>
-        <View style={{width, height, boxShadow: colors.shadow}}>
-          {children}
-          <HotspotOutlines
-            spots={shown}
-            chosenIndex={dragged?.index ?? chosenIndex}
-          />
+    <DragSurface>
+      <GestureDetector gesture={drag}>
+        <View
+          collapsable={false}
+          onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}
+          style={styles.room}>
+          <View style={{width, height, boxShadow: colors.shadow}}>
+            {children}
+            <HotspotOutlines
+              spots={shown}
+              chosenIndex={dragged?.index ?? chosenIndex}
+            />
+          </View>
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </DragSurface>
   );
 }
 

@@ -77,7 +77,7 @@ export function HotspotList({
   const isChosenListed = chosenIndex in hotspots;
   useEffect(() => {
     if (isChosenListed) {
-      list.current?.scrollToIndex({index: chosenIndex, viewPosition: 0.5});
+      list.current?.scrollToIndex({index: chosenIndex});
     }
   }, [chosenIndex, isChosenListed]);
   return (

@@ -12,6 +12,7 @@ import {
   importPages,
   isPdf,
   newImport,
+  shareOfFile,
 } from '../../../features/catalogs/page-import';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {wordFailure} from '../../../utils/wording';
@@ -127,7 +128,8 @@ export function PageImportSheet({
           <ProgressBar
             label={doing}
             share={
-              (files.length - state.files.length + state.share) / files.length
+              (files.length - state.files.length + shareOfFile(state)) /
+              files.length
             }
           />
         </>

@@ -52,7 +52,7 @@ export function PageTools({
     },
     {
       label: t('catalogEditor.removePage'),
-      icon: 'file-remove-outline',
+      icon: 'trash-can-outline',
       onPress: onRemove,
     },
   ];

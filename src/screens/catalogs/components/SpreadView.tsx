@@ -30,7 +30,7 @@ export const SpreadView = memo(function FacingPages({
   const aspectRatio = shown.reduce((sum, {shape}) => sum + shape, 0);
   return (
     <Zoom aspectRatio={aspectRatio}>
-      <View style={[styles.paper, {boxShadow: colors.shadow}]}>
+      <View className="flex-1 flex-row">
         {shown.map(({page, index, shape}, side) => (
           <View key={index} style={{flex: shape / aspectRatio}}>
             <PageImage page={page} index={index} onMeasured={onMeasured} />
@@ -48,7 +48,6 @@ export const SpreadView = memo(function FacingPages({
 });
 
 const styles = StyleSheet.create({
-  paper: {flex: 1, flexDirection: 'row'},
   fold: {
     position: 'absolute',
     top: 0,
