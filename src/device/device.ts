@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {CoreDevice} from './core-device';
+import type {ClaimDrags} from './drags';
 import type {FilePicker, ShareSheet} from './exchange';
 import type {MapViewProps} from './map-view';
 import type {FindPosition} from './positioning';
@@ -27,6 +28,7 @@ export type OfflineGap = 'https' | 'download' | 'install';
 /** Everything that the app needs from where it runs. An entry point hands it in. */
 export interface Device extends CoreDevice {
   notifications: Notifications;
+  claimDrags?: ClaimDrags;
   filePicker: FilePicker;
   shareSheet: ShareSheet;
   printing: Printing;

@@ -2,6 +2,7 @@ import {commonParts} from '../common';
 import type {Device} from '../device';
 import {connectivity} from './connectivity';
 import {DateInput} from './DateInput';
+import {claimDrags} from './drags';
 import {filePicker} from './file-picker';
 import {findFreeBytes, openMediaFolder} from './media-folder';
 import {MapView} from './MapView';
@@ -33,5 +34,6 @@ export const browserDevice: Device = {
   findPosition,
   VideoView,
   watchWheel,
+  claimDrags,
   findOfflineGaps,
 };
