@@ -34,7 +34,8 @@ const showInbox = (mails: readonly ParsedMail[]): Html =>
       <style>
         body {
           max-width: 760px;
-          margin: 24px auto;
+          margin: auto;
+          padding: 16px;
           font: 15px system-ui;
         }
         summary {

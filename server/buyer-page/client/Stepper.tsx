@@ -35,9 +35,7 @@ export function Stepper({product}: {product: OfferProduct}): VNode {
       setNote(FAULTS[read.fault]);
     } else {
       setNote(
-        'roundedFrom' in read
-          ? `Rounded up to ${formatNumber(read.qty)}: sold in cases of ${casePack}.`
-          : '',
+        'roundedFrom' in read ? `Rounded up to cases of ${casePack}.` : '',
       );
       basket.setQuantity(product, read.qty);
     }

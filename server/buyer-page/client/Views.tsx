@@ -1,6 +1,6 @@
 /** @jsxImportSource preact */
 import type {VNode} from 'preact';
-import {useMemo, useState} from 'preact/hooks';
+import {useLayoutEffect, useMemo, useRef, useState} from 'preact/hooks';
 import {formatDay, formatNumber} from '../../../rules/format';
 import {AsReached} from './AsReached';
 import {CatalogPage} from './CatalogPage';
@@ -15,7 +15,7 @@ const TITLES = {
 type View = keyof typeof TITLES;
 
 function PromotionBanner(): VNode | null {
-  const {promotion, hasPromotionEnded, day} = useShop().offer;
+  const {promotion, hasPromotionEnded, day, title} = useShop().offer;
   if (!promotion) {
     return hasPromotionEnded ? (
       <p className="notice warning">
@@ -28,7 +28,7 @@ function PromotionBanner(): VNode | null {
     <section className="promotion">
       <strong className="total">{formatNumber(percentOff)}% off</strong>
       <div>
-        <h2>{name}</h2>
+        {name !== title && <h2>{name}</h2>}
         <p>
           {day < startsAt
             ? `From ${formatDay(startsAt)} to ${formatDay(endsAt)}. Until then you see your usual prices.`
@@ -52,6 +52,18 @@ export function Views(): VNode {
     : ['catalog', 'all'];
   const view = pages.length > 0 ? chosen : 'all';
 
+  // A buyer who looks something up comes back to the page that they had reached.
+  const catalogTop = useRef(0);
+  useLayoutEffect(() => {
+    scrollTo(0, view === 'catalog' ? catalogTop.current : 0);
+  }, [view]);
+  function show(next: View): void {
+    if (view === 'catalog') {
+      catalogTop.current = scrollY;
+    }
+    choose(next);
+  }
+
   if (pages.length + products.length === 0) {
     return (
       <div className="card empty">
@@ -70,22 +82,19 @@ export function Views(): VNode {
               key={it}
               type="button"
               aria-pressed={it === view}
-              onClick={() => {
-                choose(it);
-                scrollTo(0, 0);
-              }}>
+              onClick={() => show(it)}>
               {TITLES[it]}
             </button>
           ))}
         </nav>
       )}
-      {view === 'catalog' && (
+      <div hidden={view !== 'catalog'}>
         <AsReached items={pages} step={2} className="pages">
           {(page, index) => (
             <CatalogPage key={index} page={page} number={index + 1} />
           )}
         </AsReached>
-      )}
+      </div>
       {view === 'promotion' && <ProductList products={promoted} />}
       {view === 'all' && <ProductList products={products} />}
     </>

@@ -1,7 +1,8 @@
 import type {Order} from '../../../models/order';
 import type {Share} from '../../../models/share';
+import {addDays} from '../../../rules/calendar';
 import {sortByText} from '../../../rules/search';
-import {isWorthSending} from '../../../rules/shares';
+import {isWorthSending, LINK_DAYS} from '../../../rules/shares';
 import type {RootState} from '../../../store';
 import {selectOrder, selectOrdersNewestFirst} from '../orders/orders.selectors';
 import {createBookSelector, selectAll} from '../records/records.selectors';
@@ -79,14 +80,20 @@ export const selectFailedMail = createBookSelector(
     state => state.book.tables.orders,
     state => state.session.user?.id,
     state => state.sharing.seen,
+    state => state.sync.lastSyncAt?.slice(0, 10),
   ],
-  (shares, orders, userId, seen) =>
-    [
-      ...shares.filter(it => it.sentById === userId).flatMap(failedLink),
+  (shares, orders, userId, seen, syncDay) => {
+    // What was seen is kept on each device, and a new one need not hear of last year's failures.
+    const since = syncDay ? addDays(syncDay, -LINK_DAYS) : '';
+    return [
+      ...shares
+        .filter(it => it.sentById === userId && it.updatedAt > since)
+        .flatMap(failedLink),
       ...[...orders.values()]
-        .filter(it => it.repId === userId)
+        .filter(it => it.repId === userId && it.updatedAt > since)
         .flatMap(failedConfirmations),
-    ].filter(mail => !seen[mail.id]),
+    ].filter(mail => !seen[mail.id]);
+  },
 );
 
 export const selectSharesNewestFirst = createBookSelector(

@@ -17,6 +17,7 @@ export const sendFormSchema = (
   fieldsSchema.superRefine((values, context) => {
     const state = getState();
     const contact = selectRecord(state, 'contacts', values.contactId);
+    const catalog = selectRecord(state, 'catalogs', values.catalogId);
     const promotion = selectRecord(state, 'promotions', values.promotionId);
     const refuse = (field: keyof SendValues, message: string): void =>
       context.addIssue({code: 'custom', path: [field], message});
@@ -24,7 +25,7 @@ export const sendFormSchema = (
     if (values.channel === 'email' && !contact?.email) {
       refuse('contactId', i18n.t('sharing.noAddress'));
     }
-    if (!values.catalogId && !promotion) {
+    if (!catalog?.active && !promotion) {
       refuse('catalogId', i18n.t('sharing.nothingChosen'));
     }
     if (promotion && !isOpenTo(promotion, values.customerId)) {

@@ -34,7 +34,6 @@ header .column {
   border-radius: 8px;
 }
 .message {
-  max-width: 760px;
   padding: 14px 16px;
   border-top-left-radius: 4px;
 }
@@ -66,9 +65,21 @@ nav {
   z-index: 2;
   display: flex;
   padding: 4px;
+}
+nav::before {
+  position: absolute;
+  inset: -8px -16px;
+  z-index: -1;
+  background: var(--page);
+  content: '';
+}
+nav::after {
+  position: absolute;
+  inset: 0;
+  z-index: -1;
   border-radius: 16px;
   background: var(--chip);
-  box-shadow: 0 -8px 0 16px var(--page);
+  content: '';
 }
 nav button {
   flex: 1;

@@ -10,7 +10,9 @@ import {Notice} from '../../../components/Notice';
 import {Segments} from '../../../components/Segments';
 import {Text} from '../../../components/Text';
 import {startDraft} from '../../../features/orders/orders.thunks';
+import {selectFailedMail} from '../../../features/sharing/sharing.selectors';
 import {useAttempt} from '../../../hooks/useAttempt';
+import {useAppSelector} from '../../../hooks/useStore';
 import {SIZES} from '../../../utils/theme';
 import {SendSheet} from '../../sharing/components/SendSheet';
 import {SentLinks} from '../../sharing/components/SentLinks';
@@ -25,7 +27,14 @@ export function CustomerPane({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
   const attempt = useAttempt();
   const navigation = useNavigation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('details');
+  const hasFailedLink = useAppSelector(state =>
+    selectFailedMail(state).some(
+      mail => mail.customerId === customer.id && !mail.orderId,
+    ),
+  );
+  const [tab, setTab] = useState<(typeof TABS)[number]>(
+    hasFailedLink ? 'sent' : 'details',
+  );
   const [isEditing, setEditing] = useState(false);
   const [isSending, setSending] = useState(false);
   const sendAction = customer.active

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {type Path, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {formatNumber} from '../../../../rules/format';
@@ -23,12 +23,19 @@ export function OfferingFields({
 }): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
-  const customerId = useWatch({control: form.control, name: 'customerId'});
+  const [customerId, promotionId] = useWatch({
+    control: form.control,
+    name: ['customerId', 'promotionId'],
+  });
   const isBuyerView = useAppSelector(selectIsBuyerView);
   const catalogs = useAppSelector(selectSendableCatalogs);
   const promotions = useAppSelector(state =>
     selectSendablePromotions(state, today),
   ).filter(it => (!customerId && !isBuyerView) || isOpenTo(it, customerId));
+
+  // Choosing a promotion also answers the catalog field's complaint.
+  const {clearErrors} = form.methods;
+  useEffect(() => clearErrors('catalogId'), [promotionId, clearErrors]);
 
   return (
     <>

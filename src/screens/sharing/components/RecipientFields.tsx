@@ -97,12 +97,10 @@ export function RecipientFields({
             form={form}
             name="contactId"
             label={t('sharing.contact')}
-            hint={contacts.length === 0 ? t('contacts.none') : undefined}
-            choices={contacts.map(({id, name, email}) => ({
+            hint={contacts.length === 0 ? t('contacts.none') : contact?.email}
+            choices={contacts.map(({id, name, role}) => ({
               value: id,
-              label: email
-                ? t('sharing.contactWithEmail', {name, email})
-                : name,
+              label: [name, role].filter(Boolean).join(' · '),
             }))}
           />
           {(!contact || lacksAddress) && (
