@@ -101,8 +101,10 @@ const byTile = <Item extends Point>(items: Item[]): Map<string, Item[]> =>
     ),
   );
 
-const withoutEmpty = (layers: [string, {length: number}][]): StoredTile =>
-  Object.fromEntries(layers.filter(([, layer]) => layer.length > 0));
+const writeTile = (layers: [keyof StoredTile, {length: number}][]): string =>
+  JSON.stringify(
+    Object.fromEntries(layers.filter(([, layer]) => layer.length > 0)),
+  );
 
 export function makeTiles(towns: SourceTown[]): Promise<void> {
   const dwellers = byTile(towns.map(it => ({...it, ...project(it)})));
@@ -127,12 +129,12 @@ export function makeTiles(towns: SourceTown[]): Promise<void> {
     const named = (labels.get(key) ?? []).filter(
       town => !isSplit || town.fromZoom < lastZoomOf(address.z),
     );
-    set[key] = withoutEmpty([
+    set[key] = writeTile([
       ['land', (people >= FINE_FROM ? fineLand : coarseLand)(address)],
       ['towns', named.map(town => writeTown(town, address))],
       ...lineSlicers
         .filter(({kind}) => address.z >= FIRST_LEVEL[kind])
-        .map(({kind, slice}): [string, string] => [
+        .map(({kind, slice}): [LineKind, string] => [
           kind,
           writePaths(slice(address).flat()),
         ]),

@@ -1,9 +1,9 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
-import tiles from '../../assets/map/tiles.json';
 import {project} from '../../features/map/camera';
 import {sceneAround} from '../../features/map/scene';
 import {HerePicture} from '../../screens/map/components/PinPicture';
+import {loadTiles} from './map-tiles';
 import {MapView} from './MapView';
 
 const mockAnimateToRegion = jest.fn();
@@ -31,17 +31,17 @@ jest.mock('react-native-maps', () => {
 
 const size = {width: 760, height: 690};
 const destination = {...project({lat: 41.85, lng: -87.65}), zoom: 10};
-const scene = sceneAround(tiles, destination, size);
 const onPress = jest.fn();
 const onMove = jest.fn();
 const markers = [
   {...destination, key: 'a', label: 'Pin', picture: <HerePicture />, onPress},
 ];
-const props = {size, destination, scene, markers, onMove};
+const props = {size, destination, markers, onMove};
 
 const all = type => screen.UNSAFE_queryAllByType(type).map(node => node.props);
 
-beforeEach(() => {
+beforeEach(async () => {
+  props.scene = sceneAround(await loadTiles(), destination, size);
   render(<MapView {...props} />);
 });
 
@@ -52,7 +52,9 @@ test('a pin can be pressed', () => {
 
 if (Platform.OS === 'android') {
   test('SVG draws the tiles', () => {
-    expect(all('RNSVGPath').length).toBeGreaterThanOrEqual(scene.tiles.length);
+    expect(all('RNSVGPath').length).toBeGreaterThanOrEqual(
+      props.scene.tiles.length,
+    );
     expect(all('RNSVGTSpan').map(span => span.content)).toContain('Chicago');
   });
 } else {

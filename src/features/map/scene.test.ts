@@ -1,4 +1,5 @@
 import {statSync} from 'node:fs';
+import tiles from '../../assets/map/tiles.json';
 import {
   boxInView,
   fitted,
@@ -9,16 +10,11 @@ import {
   ZOOM,
   zoomed,
 } from './camera';
-import {loadTiles, sceneAround, serves} from './scene';
+import {sceneAround, serves} from './scene';
 import {EXTENT, pointInWorld} from './tiles';
 
 const SIZE = {width: 760, height: 690};
 const CHICAGO = {lat: 41.85, lng: -87.68};
-
-let tiles;
-beforeAll(async () => {
-  tiles = await loadTiles();
-});
 
 const sceneAt = (place, zoom) =>
   sceneAround(tiles, {...project(place), zoom}, SIZE);

@@ -13,10 +13,6 @@ export interface Scene {
   towns: Town[];
 }
 
-/** The tiles are megabytes, so the app starts without them. */
-export const loadTiles = async (): Promise<TileSet> =>
-  (await import('../../assets/map/tiles.json')).default as unknown as TileSet;
-
 export function sceneAround(
   set: TileSet,
   camera: Camera,

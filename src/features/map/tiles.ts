@@ -25,7 +25,8 @@ export interface StoredTile extends Partial<Record<LineKind, string>> {
   towns?: StoredTown[];
 }
 
-export type TileSet = Record<string, StoredTile>;
+/** Each `StoredTile` is JSON text, parsed only when it comes into view. */
+export type TileSet = Record<string, string>;
 
 export interface Town extends Point {
   name: string;
@@ -129,7 +130,7 @@ export function tilesIn(
     const key = tileKey(address);
     return [
       atHand.find(tile => tile.key === key) ??
-        readTile(address, set[key] ?? {}),
+        readTile(address, JSON.parse(set[key] ?? '{}')),
     ];
   };
   return visit({z: LEVELS.first, x: 0, y: 0});

@@ -5,9 +5,9 @@ import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Skeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
+import {useDevice} from '../../../context/device.context';
 import {useTheme} from '../../../context/theme.context';
 import type {Size} from '../../../features/map/camera';
-import {loadTiles} from '../../../features/map/scene';
 import type {TileSet} from '../../../features/map/tiles';
 import {RADII} from '../../../utils/theme';
 import {MapCanvas, type MapCanvasProps} from './MapCanvas';
@@ -18,12 +18,13 @@ export function CustomerMap({
   ...canvas
 }: MapCanvasProps & {remark?: string}): ReactElement {
   const {t} = useTranslation();
+  const {loadTiles} = useDevice();
   const backgroundColor = useTheme().colors.page;
   const [size, setSize] = useState<Size>();
   const [tiles, setTiles] = useState<TileSet | 'failed'>();
   useEffect(() => {
     loadTiles().then(setTiles, () => setTiles('failed'));
-  }, []);
+  }, [loadTiles]);
 
   function measure({nativeEvent: {layout}}: LayoutChangeEvent): void {
     const {width, height} = layout;
