@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Coordinates} from '../../../../models/coordinates';
 import {IconButton} from '../../../components/Button';
 import {RowGroup} from '../../../components/Card';
+import {DragSurface} from '../../../components/DragSurface';
 import {useDevice} from '../../../context/device.context';
 import {
   type Camera,
@@ -103,7 +104,9 @@ export function MapCanvas({
         </RowGroup>
       </View>
       <View style={StyleSheet.absoluteFill}>
-        <MapView {...view} size={size} markers={markers} />
+        <DragSurface>
+          <MapView {...view} size={size} markers={markers} />
+        </DragSurface>
       </View>
     </>
   );
