@@ -2,7 +2,7 @@ import type {ComponentType} from 'react';
 import type {CoreDevice} from './core-device';
 import type {ClaimDrags} from './drags';
 import type {FilePicker, ShareSheet} from './exchange';
-import type {MapViewProps} from './map-view';
+import type {LoadTiles, MapViewProps} from './map-view';
 import type {FindPosition} from './positioning';
 import type {Printing} from './printing';
 import type {VideoViewProps, WatchWheel} from './media';
@@ -37,6 +37,7 @@ export interface Device extends CoreDevice {
   VideoView: ComponentType<VideoViewProps>;
   watchWheel?: WatchWheel;
   MapView: ComponentType<MapViewProps>;
+  loadTiles: LoadTiles;
   findPosition: FindPosition;
   findOfflineGaps(): Promise<OfflineGap[]>;
   /** The schemes that a typed server address may have. */

@@ -5,6 +5,7 @@ import {DateInput} from './DateInput';
 import {claimDrags} from './drags';
 import {filePicker} from './file-picker';
 import {findFreeBytes, openMediaFolder} from './media-folder';
+import {loadTiles} from './map-tiles';
 import {MapView} from './MapView';
 import {notifications} from './notifications';
 import {findOfflineGaps} from './offline-readiness';
@@ -31,6 +32,7 @@ export const browserDevice: Device = {
   scanning,
   DateInput,
   MapView,
+  loadTiles,
   findPosition,
   VideoView,
   watchWheel,

@@ -5,6 +5,7 @@ import {connectivity} from './connectivity';
 import {DateInput} from './DateInput';
 import {filePicker} from './file-picker';
 import {findFreeBytes, openMediaFolder} from './media-folder';
+import {loadTiles} from './map-tiles';
 import {MapView} from './MapView';
 import {notifications} from './notifications';
 import {printing} from './printing';
@@ -28,6 +29,7 @@ export const nativeDevice: Device = {
   scanning,
   DateInput,
   MapView,
+  loadTiles,
   findPosition,
   VideoView,
   // An installed app has its code and its storage for good.
