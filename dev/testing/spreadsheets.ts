@@ -1,6 +1,8 @@
+import {sql} from 'kysely';
 import type {ErrorReply} from '../../models/api';
 import type {ImportReport, SheetKind} from '../../models/spreadsheets';
 import type {Answer, ApiClient} from './api-client';
+import type {PostgresServer} from './postgres-server';
 
 /** Posts a file as other systems do: the file first, then any fields. */
 export function postSheet(
@@ -28,4 +30,13 @@ export async function download(
     );
   }
   return Buffer.from(await response.arrayBuffer());
+}
+
+export const csv = (...lines: string[]): string => lines.join('\n');
+
+/** Leaves only the people and the company, which is quicker than a new server for each test. */
+export async function emptyBook({services}: PostgresServer): Promise<void> {
+  await sql`
+    truncate product_lines, payment_terms, export_batches cascade
+  `.execute(services.database);
 }

@@ -5,7 +5,7 @@ export type DecimalMark = NonNullable<Conventions['decimalMark']>;
 
 const LONGEST_NUMBER = 40;
 
-const CURRENCY = `[a-z]{0,2}\\p{Sc}|${Intl.supportedValuesOf('currency').join('|')}|kr\\.?|fr\\.?|zł|kč`;
+const CURRENCY = `[a-z]{0,2}(?!¢)\\p{Sc}|${Intl.supportedValuesOf('currency').join('|')}|kr\\.?|fr\\.?|zł|kč`;
 const UNIT = '/? ?(?:each|ea|pcs?|pieces?|units?)\\.?';
 const BEFORE = new RegExp(`^(-?)(?:${CURRENCY}) *`, 'iu');
 const AFTER = new RegExp(`(?:[.,]-)? *(?:${CURRENCY})? *(?:${UNIT})?$`, 'iu');

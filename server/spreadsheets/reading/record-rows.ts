@@ -1,6 +1,7 @@
 import type {SheetKind} from '../../../models/spreadsheets';
 import {type Cell, type GridRow, isFilled} from '../files/grid';
 import {forEachInTurns} from '../in-turns';
+import {FIELDS} from './fields';
 import {shopRowCompleter} from './shop-rows';
 import type {Table} from './table';
 
@@ -18,6 +19,9 @@ export async function findRecordRows(
 ): Promise<{rows: GridRow[]; passedOver: number[]}> {
   const {letterhead, header, body, matches} = table;
   const places = [...matches.values()].map(({at}) => at);
+  const textPlaces = [...matches].flatMap(([column, {at}]) =>
+    FIELDS[column].type === 'text' && column !== 'barcode' ? [at] : [],
+  );
   const pageHead = [...letterhead, header];
   // A name alone is all that some customers have.
   const nameAt = kind === 'customers' ? matches.get('name')?.at : undefined;
@@ -38,6 +42,18 @@ export async function findRecordRows(
     );
   }
 
+  /** Such as "USD" and "pieces", right under the headings. */
+  function isUnitsRow(row: GridRow): boolean {
+    return (
+      row === body[0] &&
+      row.cells.every(
+        (cell, at) =>
+          !isFilled(cell) ||
+          (!textPlaces.includes(at) && !/\d/.test(String(cell))),
+      )
+    );
+  }
+
   const rows: GridRow[] = [];
   const passedOver: number[] = [];
   await forEachInTurns(body, row => {
@@ -45,7 +61,7 @@ export async function findRecordRows(
     if (!places.some(at => isFilled(row.cells[at]))) {
       return;
     }
-    if (isFurniture(row.cells)) {
+    if (isFurniture(row.cells) || isUnitsRow(row)) {
       passedOver.push(row.row);
     } else {
       rows.push(row);

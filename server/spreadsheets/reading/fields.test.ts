@@ -1,0 +1,63 @@
+import {FIELDS, Flaw} from './fields';
+
+test.each([
+  ['price', '$1,234.50', '1234.50'],
+  ['price', '1.234,5 €', '1234.50'],
+  ['price', '1 234,5', '1234.50'],
+  ['price', "CHF 1'234.50", '1234.50'],
+  ['price', 'NZ$ 5 each', '5.00'],
+  ['price', 'kr 399,-', '399.00'],
+  ['price', '.5', '0.50'],
+  ['price', '0,125', '0.125'],
+  ['price', '2.45E+01', '24.50'],
+  ['price', '９.９９', '9.99'],
+  ['price', 0.1 + 0.2, '0.30'],
+  ['stock', '12.0', 12],
+  ['stock', '0', 0],
+  ['stock', '(5)', -5],
+  ['stock', '24 pcs', 24],
+  ['percentOff', '12,5 %', '12.5'],
+  ['active', 'FALSE', false],
+  ['active', 'Yes', true],
+  ['sku', '00417', '00417'],
+  ['sku', '1E5', '1E5'],
+  ['sku', 417, '417'],
+  ['barcode', "'030955168517", '030955168517'],
+  ['barcode', '4006381333931.0', '4006381333931'],
+  ['barcode', 4006381333931, '4006381333931'],
+  ['date', '2026/3/31', '2026-03-31'],
+  ['date', '31.03.26', '2026-03-31'],
+  ['date', '3/31/2026 2:15 PM', '2026-03-31'],
+  ['date', '31-Mar-26', '2026-03-31'],
+  ['date', 'March 31st, 2026', '2026-03-31'],
+  ['date', '2026-03-31T23:30:00', '2026-03-31'],
+  ['date', '20260331', '2026-03-31'],
+  ['date', 46112, '2026-03-31'],
+])('the %s %p is %p', (column, cell, value) => {
+  expect(FIELDS[column].read(cell, {})).toBe(value);
+});
+
+test.each([
+  ['price', 'about 5'],
+  ['price', '-5.00'],
+  ['price', '1,2,3'],
+  ['price', '1.23456'],
+  ['price', '5 6'],
+  ['price', '$'],
+  ['price', '50¢'],
+  ['stock', '2.5'],
+  ['casePack', '0'],
+  ['casePack', '10-100 / CS'],
+  ['percentOff', '$5'],
+  ['percentOff', '101'],
+  ['barcode', '1.23457E+11'],
+  ['barcode', '1,23457E+11'],
+  ['sku', 12345678901234568],
+  ['active', 'perhaps'],
+  ['date', '2026-02-30'],
+  ['date', '31/31/2026'],
+  ['date', '2026'],
+  ['contactEmail', 'pat at example'],
+])('the %s %p is refused', (column, cell) => {
+  expect(FIELDS[column].read(cell, {})).toBeInstanceOf(Flaw);
+});
