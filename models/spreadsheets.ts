@@ -74,6 +74,7 @@ export const SHEET_LIMITS = {
   unpackedBytes: 256 * 2 ** 20,
   rows: 250_000,
   columns: 500,
+  cells: 15_000_000,
   productLines: 2000,
   rowsPerCustomer: 200,
 } as const;

@@ -35,7 +35,7 @@ function importWithProgress(
       const question = error instanceof Ambiguity ? error.question : undefined;
       return {error: error.reason, question};
     }
-    if (error !== signal.reason) {
+    if (!signal.aborted) {
       reply.log.error(error);
     }
     return {

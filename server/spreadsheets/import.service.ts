@@ -106,7 +106,7 @@ export async function importFile(
   {kind, bytes, options, manager, isDryRun, onEvent, signal}: ImportRequest,
 ): Promise<FullReport> {
   const importer = IMPORTERS[kind];
-  const file = await readSheetFile(bytes);
+  const file = await readSheetFile(bytes, signal);
   const table = findTable(kind, file, options);
   onEvent?.({layout: layoutOf(file, table)});
   checkColumns(kind, table);

@@ -21,12 +21,17 @@ const converters = new Semaphore(2);
  * Converts in a process of its own. The libraries work in one go, which would
  * stall every rep's sync, and a small workbook can ask for any amount of memory.
  */
-export const convertApart = (conversion: Conversion): Promise<Piece[]> =>
+export const convertApart = (
+  conversion: Conversion,
+  signal?: AbortSignal,
+): Promise<Piece[]> =>
   converters.runExclusive(() => {
+    signal?.throwIfAborted();
     const converter = fork(CONVERTER, {
       execArgv: [...LOADER, `--max-old-space-size=${HEAP_MB}`],
       serialization: 'advanced',
       timeout: TIMEOUT_MS,
+      signal,
     });
     const pieces: Piece[] = [];
     return new Promise<Piece[]>((resolve, reject) => {
@@ -42,9 +47,9 @@ export const convertApart = (conversion: Conversion): Promise<Piece[]> =>
       });
       converter
         .on('error', reject)
-        .on('exit', (status, signal) =>
+        .on('exit', status =>
           reject(
-            signal
+            status === null
               ? tooLarge('has more cells than can be held at once')
               : new Error(`The sheet converter ended with status ${status}`),
           ),

@@ -65,12 +65,13 @@ export function addRow({rows}: Grid, row: number, cells: Cell[]): void {
   if (!cells.some(isFilled)) {
     return;
   }
-  if (cells.length > SHEET_LIMITS.columns) {
-    if (cells.splice(SHEET_LIMITS.columns).some(isFilled)) {
-      throw tooLarge(`has more than ${SHEET_LIMITS.columns} columns`);
-    }
+  if (cells.splice(SHEET_LIMITS.columns).some(isFilled)) {
+    throw tooLarge(`has more than ${SHEET_LIMITS.columns} columns`);
   }
   if (rows.push({row, cells}) > SHEET_LIMITS.rows + HEAD_ROWS) {
     throw tooManyRows();
+  }
+  if (rows.length * cells.length > SHEET_LIMITS.cells) {
+    throw tooLarge(`has more than ${counted(SHEET_LIMITS.cells)} cells`);
   }
 }

@@ -17,7 +17,10 @@ const SMALL_WORKBOOK_ROWS = 500;
 const ZIP_SIGNATURE = '504b0304';
 const OLD_EXCEL_SIGNATURE = 'd0cf11e0';
 
-export async function readSheetFile(bytes: Buffer): Promise<SheetFile> {
+export async function readSheetFile(
+  bytes: Buffer,
+  signal?: AbortSignal,
+): Promise<SheetFile> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === OLD_EXCEL_SIGNATURE) {
     throw new Refusal(
@@ -28,7 +31,10 @@ export async function readSheetFile(bytes: Buffer): Promise<SheetFile> {
   }
   const from = signature === ZIP_SIGNATURE ? 'xlsx' : 'csv';
   const isSmall = from === 'csv' && bytes.length <= SMALL_CSV_BYTES;
-  const pieces = await (isSmall ? convert : convertApart)({from, bytes});
+  const pieces = await (isSmall ? convert : convertApart)(
+    {from, bytes},
+    signal,
+  );
   const bySheet = groupBy(
     pieces.flatMap(piece => piece.grid ?? []),
     grid => grid.name,

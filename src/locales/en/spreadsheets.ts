@@ -95,6 +95,8 @@ export const sheets = {
     interrupted: 'The import did not finish',
     runAgain:
       'What was stored stays. Import the same file again to finish: nothing is added twice.',
+    editedSince:
+      'If you have edited the file since choosing it, choose it again.',
     cannotRead: 'This file cannot be imported yet',
     matchColumns: 'Match the columns',
     question: 'What does {{cell}} mean?',

@@ -26,6 +26,10 @@ export function PassFailure({
   const {t} = useTranslation();
   const isStopped = failure === STOPPED;
   const cause = isStopped ? [] : [wordFailure(failure)];
+  if (failure.code === 'offline') {
+    // A browser refuses to send a file that was edited after it was chosen, and says no more than that it failed.
+    cause.push(t('sheets.import.editedSince'));
+  }
   const interruption = isStopped ? 'stopped' : 'interrupted';
 
   function remedy(): Action | undefined {

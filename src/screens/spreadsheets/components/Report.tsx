@@ -76,7 +76,7 @@ export function Report({
       renderRow={entry => <ReportRow entry={entry} />}
       isReadable
       ListHeaderComponent={
-        <View className="gap-3 pb-3">
+        <View className="gap-3 py-2">
           {children}
           <OutcomeTiles
             report={report}
