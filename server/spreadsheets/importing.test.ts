@@ -76,11 +76,18 @@ test('a column that the file lacks leaves its field alone', async () => {
   await send('products', csv('sku,price,barcode', 'tea-1,11.5,12345678905'));
   const report = await send(
     'stock',
-    csv('SKU,On hand', 'TEA-1,"1,200"', 'MUG-6,40', 'NEW-1,5'),
+    csv(
+      'SKU,On hand',
+      'TEA-1,"1,200"',
+      'MUG-6,40',
+      'NEW-1,5',
+      'Garden',
+      'JUG,',
+    ),
   );
   expect(report).toMatchObject({
     updated: 2,
-    problems: [problem(4, 'Unknown SKU "NEW-1"')],
+    problems: [problem(4, 'Unknown SKU "NEW-1"'), problem(6, 'No stock')],
   });
   expect((await book()).products).toContainEqual({
     ...company.teapot,

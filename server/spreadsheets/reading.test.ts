@@ -200,5 +200,23 @@ describe('what can be read in two ways', () => {
       orderDate: '2026-04-03',
       total: '99.85',
     });
+
+    const workbook = writeExcelFile([
+      ['number', 'date', 'accountNo', 'sku', 'qty', 'price', 'percentOff'],
+      [
+        1,
+        {value: new Date('2026-03-04'), format: 'dd/mm/yyyy'},
+        'A-1001',
+        'TEA-100',
+        1,
+        100,
+        {value: 0.15, format: '0%'},
+      ],
+    ]);
+    await send('orders', await workbook.toBuffer());
+    expect(await first()).toMatchObject({
+      orderDate: '2026-03-04',
+      total: '85.00',
+    });
   });
 });

@@ -71,6 +71,17 @@ test.each([
     413,
     /unpacks to more than 256 MB/,
   ],
+  [
+    'a workbook with a cell in its far corner',
+    () =>
+      zipSync({
+        'xl/worksheets/sheet1.xml': Buffer.from(
+          '<c r="XFD1048576"><v>1</v></c>',
+        ),
+      }),
+    413,
+    /cells beyond/,
+  ],
 ])('%s is refused with the cause', async (_, make, status, message) => {
   expect(await postSheet(server.manager, 'products', make())).toMatchObject({
     status,

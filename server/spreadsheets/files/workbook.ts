@@ -1,4 +1,4 @@
-import {type Unzipped, unzipSync, zipSync} from 'fflate';
+import {strFromU8, type Unzipped, unzipSync, zipSync} from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import writeExcelFile, {type Cell as WrittenCell} from 'write-excel-file/node';
 import {SHEET_LIMITS} from '../../../models/spreadsheets';
@@ -6,6 +6,7 @@ import {
   addRow,
   type Cell,
   type CellType,
+  counted,
   type Grid,
   type OutputColumn,
   type OutputRow,
@@ -31,6 +32,19 @@ function unpack(bytes: Uint8Array): Unzipped {
   });
 }
 
+const FAR_CELL = /<row r="\d{8}|<c r="[A-Z]{3}\d+"[^/>]*><[^/]/;
+
+/** The reader fills in every cell up to the farthest one, which can take all memory. */
+function checkExtent(parts: Unzipped): void {
+  for (const [path, bytes] of Object.entries(parts)) {
+    if (path.startsWith('xl/worksheets/') && FAR_CELL.test(strFromU8(bytes))) {
+      throw tooLarge(
+        `has cells beyond row ${counted(SHEET_LIMITS.rows)} or column ${SHEET_LIMITS.columns}`,
+      );
+    }
+  }
+}
+
 function toCell(value: unknown): Cell {
   if (value instanceof Date) {
     return value.toJSON()?.slice(0, 10) ?? String(value);
@@ -39,7 +53,9 @@ function toCell(value: unknown): Cell {
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Grid[]> {
-  const workbook = zipSync(withShownCells(unpack(bytes)), {level: 0});
+  const parts = unpack(bytes);
+  checkExtent(parts);
+  const workbook = zipSync(withShownCells(parts), {level: 0});
   const sheets = await readExcelFile(workbook.buffer as ArrayBuffer);
   return sheets.map(({sheet, data}) => {
     const grid: Grid = {name: sheet, rows: []};

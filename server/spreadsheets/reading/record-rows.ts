@@ -9,8 +9,10 @@ const TOTAL = /^((grand |sub-?)?totals?|sum|summe|gesamt):?$/i;
 
 const isFigure = (cell: Cell): boolean => !/\p{L}/u.test(String(cell));
 
-const looksLikeCode = (cell: Cell): boolean =>
-  /\d/.test(String(cell)) && !/\s/.test(String(cell));
+/** A stock row without its count is also a lone cell, so there a word in capitals is a code too. */
+const looksLikeCode = (cell: Cell, kind: SheetKind): boolean =>
+  !/\s/.test(String(cell)) &&
+  (kind === 'stock' ? /\d|^[A-Z_.-]+$/ : /\d/).test(String(cell));
 
 /** Sets the rows that hold records apart from repeated letterheads, section headings and totals. */
 export async function findRecordRows(
@@ -31,7 +33,7 @@ export async function findRecordRows(
     const [first = '', ...rest] = cells.filter(isFilled);
     const isHeading =
       rest.length === 0 &&
-      !looksLikeCode(first) &&
+      !looksLikeCode(first, kind) &&
       cells.indexOf(first) !== nameAt;
     return (
       isHeading ||
