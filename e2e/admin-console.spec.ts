@@ -9,10 +9,7 @@ test('a company goes from an empty database to an accepted, exported order throu
   openApp,
 }) => {
   const office = await openApp(manager, {timezoneId: 'America/Chicago'});
-  const nextStep = async step => {
-    await office.tab('Get started');
-    await office.tap(new RegExp(`^${step}.*Next$`));
-  };
+  const nextStep = step => office.tap(`Next: ${step}`);
 
   await office.expectAccessible();
   await office.tap(/^Create your first product line/);

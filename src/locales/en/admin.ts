@@ -36,6 +36,7 @@ export const admin = {
     heading: 'Get ready to sell',
     progress: '{{done}} of {{total}} steps done',
     next: 'Next',
+    nextStep: 'Next: {{step}}',
     steps: {
       lines: 'Create your first product line',
       products: 'Add your products',

@@ -7,6 +7,7 @@ import {Screen} from '../../components/shell/Screen';
 import {selectIsSetUp} from '../../features/admin/setup.selectors';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector} from '../../hooks/useStore';
+import {NextStep} from './components/NextStep';
 import {SectionMenu} from './components/SectionMenu';
 import {SectionRail} from './components/SectionRail';
 import {SetupChecklist} from './components/SetupChecklist';
@@ -31,7 +32,10 @@ export function ConsoleScreen({
       : navigation.push('Console', {section: name, chosenId});
 
   const content = section ? (
-    <section.Content />
+    <>
+      <NextStep section={section.name} />
+      <section.Content />
+    </>
   ) : (
     <Page>
       <SetupChecklist onOpen={open} />

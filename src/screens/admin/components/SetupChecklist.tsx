@@ -19,8 +19,9 @@ import {
 } from '../../../features/admin/setup.selectors';
 import {useAppSelector} from '../../../hooks/useStore';
 
-/** These lead to their list, which also offers an import. The others go straight to their form. */
-const IMPORTABLE: readonly SetupStep[] = ['products', 'customers'];
+/** A step opens with its form, unless its list has an import to offer as well. */
+export const formFor = (step: SetupStep): string | undefined =>
+  step === 'products' || step === 'customers' ? undefined : NEW_RECORD;
 
 interface SetupChecklistProps {
   /** Left out where the console is not open yet. */
@@ -39,8 +40,7 @@ export function SetupChecklist({
   }
 
   function open(section: SetupStep): void {
-    const needsForm = toDo.includes(section) && !IMPORTABLE.includes(section);
-    const chosenId = needsForm ? NEW_RECORD : undefined;
+    const chosenId = toDo.includes(section) ? formFor(section) : undefined;
     if (onOpen) {
       onOpen(section, chosenId);
     } else {

@@ -16,11 +16,12 @@ import {RefusedChanges} from '../components/RefusedChanges';
 import {useChosen} from '../hooks/useChosen';
 import {type Filter, KEEP_ALL, useFinder} from '../hooks/useFinder';
 import {useByRep} from '../hooks/useGroupings';
-import {useIsRoomy} from '../hooks/useSectionWidth';
+import {useSectionWidth} from '../hooks/useSectionWidth';
 import {DeskList} from './DeskList';
 import {DeskOrder} from './DeskOrder';
 
 const LIST_WIDTH = 400;
+const TWO_PANES = 780;
 
 const TRAYS: readonly Filter<Order>[] = [
   {label: 'admin.desk.undecided', keeps: isUndecided},
@@ -43,7 +44,7 @@ const RECOVERED: Filter<Order> = {
 export function DeskSection(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAdminNavigation();
-  const hasTwoPanes = useIsRoomy();
+  const hasTwoPanes = useSectionWidth() >= TWO_PANES;
   const orders = useAppSelector(selectDeskOrders);
   const {record, open} = useChosen('orders');
   const finder = useFinder({

@@ -14,7 +14,6 @@ import {Chips} from '../../../components/Chips';
 import {SearchField} from '../../../components/SearchField';
 import {SIZES} from '../../../utils/theme';
 import {FilterChip, type Grouping} from '../components/FilterChip';
-import {useIsRoomy} from './useSectionWidth';
 
 export interface Filter<Item> {
   label: ParseKeys;
@@ -61,7 +60,6 @@ export function useFinder<Item>({
   grouping,
 }: FinderOptions<Item>): Finder<Item> {
   const {t} = useTranslation();
-  const isAbreast = useIsRoomy() && filters !== undefined;
   const listRef = useRef<FlatList<Item>>(null);
   const [typed, setTyped] = useState('');
   const firstFilter = filters?.[0] ?? KEEP_ALL;
@@ -85,8 +83,8 @@ export function useFinder<Item>({
   );
 
   const controls = (
-    <View style={[styles.controls, isAbreast && styles.abreast]}>
-      <View style={isAbreast ? styles.searchBeside : styles.searchAbove}>
+    <View className="flex-row flex-wrap items-center gap-y-1 pt-3">
+      <View style={styles.search}>
         <SearchField label={searchLabel} value={typed} onChange={setTyped} />
       </View>
       {filters && (
@@ -117,8 +115,11 @@ export function useFinder<Item>({
 }
 
 const styles = StyleSheet.create({
-  controls: {rowGap: 4, paddingTop: 12},
-  abreast: {flexDirection: 'row', alignItems: 'center', paddingBottom: 4},
-  searchAbove: {paddingHorizontal: SIZES.pagePadding},
-  searchBeside: {flex: 1, minWidth: 240, paddingLeft: SIZES.pagePadding},
+  // The chips stand beside it for as long as both have room.
+  search: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 340,
+    paddingHorizontal: SIZES.pagePadding,
+  },
 });

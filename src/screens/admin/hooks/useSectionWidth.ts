@@ -6,8 +6,3 @@ export const RAIL_WIDTH = 220;
 /** The room that a section has, beside the list of sections if that is shown. */
 export const useSectionWidth = (): number =>
   useWindowDimensions().width - (useLayout().isWide ? RAIL_WIDTH : 0);
-
-const ROOMY = 780;
-
-/** Whether a section can set things side by side. */
-export const useIsRoomy = (): boolean => useSectionWidth() >= ROOMY;

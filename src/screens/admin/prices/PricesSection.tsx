@@ -78,14 +78,14 @@ function useColumns(): RecordColumn<PriceTier>[] {
         title: t('admin.prices.minQtyShort'),
         cell: tier => t('products.fromQty', {count: tier.minQty}),
         sortKey: tier => tier.minQty,
-        width: 72,
+        width: 80,
         isFigure: true,
       },
       {
         title: t('admin.products.price'),
         cell: tier => money(tier.unitPrice),
         sortKey: tier => toUnits(tier.unitPrice),
-        flex: 1.2,
+        flex: 1.6,
         isFigure: true,
       },
     ];

@@ -52,7 +52,7 @@ export function ProductsSection(): ReactElement {
         title: t('admin.products.price'),
         cell: product => money(product.basePrice),
         sortKey: product => toUnits(product.basePrice),
-        width: 96,
+        width: 112,
         isFigure: true,
       },
     ],
