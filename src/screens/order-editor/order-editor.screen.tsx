@@ -6,7 +6,7 @@ import {
 import {memo, type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import type {Order} from '../../../models/order';
+import type {OrderType} from '../../../models/order';
 import {IconButton} from '../../components/Button';
 import type {MenuAction} from '../../components/OverflowMenu';
 import {Panes} from '../../components/Page';
@@ -14,10 +14,11 @@ import {Segments} from '../../components/Segments';
 import {Screen} from '../../components/shell/Screen';
 import {useOverlays} from '../../context/overlays.context';
 import {draftChosen} from '../../features/orders/current-order.slice';
+import {selectOrder} from '../../features/orders/orders.selectors';
 import {deleteDraft} from '../../features/orders/orders.thunks';
 import {useAttempt} from '../../hooks/useAttempt';
 import {useLayout} from '../../hooks/useLayout';
-import {useAppDispatch} from '../../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {PdfSheet} from '../documents/components/PdfSheet';
 import {ProductBrowser} from '../products/components/ProductBrowser';
 import {HandheldScans} from '../scanner/components/HandheldScans';
@@ -31,6 +32,11 @@ const ORDER_PANE_WIDTH = 450;
 const PANES = ['products', 'order'] as const;
 
 type Pane = (typeof PANES)[number];
+
+interface EditorProps {
+  id: string;
+  type: OrderType;
+}
 
 const ProductsPane = memo(function Products({
   width,
@@ -53,11 +59,13 @@ const ProductsPane = memo(function Products({
 
 /** With room for one pane only, the products and the order take turns. */
 function OnePane(
-  props: Record<Pane, ReactElement> & {draft: Order},
+  props: Record<Pane, ReactElement> & EditorProps,
 ): ReactElement {
   const {t} = useTranslation();
   const {params} = useRoute();
-  const hasRows = props.draft.lines.length > 0;
+  const hasRows = useAppSelector(state =>
+    Boolean(selectOrder(state, props.id)?.lines.length),
+  );
   const [pane, setPane] = useState<Pane>(hasRows ? 'order' : 'products');
   // Review on a screen above, such as Scanner, comes back here with new params.
   const [seenParams, setSeenParams] = useState(params);
@@ -69,7 +77,7 @@ function OnePane(
     <>
       <View className="px-4 pt-3">
         <Segments
-          label={t(`editor.title.${props.draft.type}`)}
+          label={t(`editor.title.${props.type}`)}
           choices={PANES.map(value => ({
             value,
             label: t(`editor.panes.${value}`),
@@ -90,7 +98,11 @@ function OnePane(
   );
 }
 
-export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
+/** It is not handed the draft, so that a scan redraws only the pane with the rows. */
+export const OrderEditorScreen = memo(function Editor({
+  id,
+  type,
+}: EditorProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
@@ -98,9 +110,11 @@ export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
   const {confirm} = useOverlays();
   const {isWide} = useLayout();
   const {width} = useWindowDimensions();
-  const {id} = draft;
   const scan = useToastedScan();
   const [sheet, setSheet] = useState<'paste' | 'pdf'>();
+  const printed = useAppSelector(state =>
+    sheet === 'pdf' ? selectOrder(state, id) : undefined,
+  );
   const paste = (): void => setSheet('paste');
   const closeSheet = (): void => setSheet(undefined);
 
@@ -144,9 +158,9 @@ export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
   const products = (
     <ProductsPane width={isWide ? width - ORDER_PANE_WIDTH : width} />
   );
-  const order = <DraftPane key={id} saved={draft} onPaste={paste} />;
+  const order = <DraftPane key={id} orderId={id} onPaste={paste} />;
   return (
-    <Screen title={t(`editor.title.${draft.type}`)} menu={menu}>
+    <Screen title={t(`editor.title.${type}`)} menu={menu}>
       <HandheldScans onCode={scan}>
         <DraftSwitcher onSwitch={show} />
         {isWide ? (
@@ -157,11 +171,17 @@ export function OrderEditorScreen({draft}: {draft: Order}): ReactElement {
             end={order}
           />
         ) : (
-          <OnePane key={id} draft={draft} products={products} order={order} />
+          <OnePane
+            key={id}
+            id={id}
+            type={type}
+            products={products}
+            order={order}
+          />
         )}
       </HandheldScans>
       {sheet === 'paste' && <PasteSheet orderId={id} onClose={closeSheet} />}
-      {sheet === 'pdf' && <PdfSheet order={draft} onClose={closeSheet} />}
+      {printed && <PdfSheet order={printed} onClose={closeSheet} />}
     </Screen>
   );
-}
+});

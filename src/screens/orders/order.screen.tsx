@@ -20,7 +20,7 @@ export function OrderScreen({
     selectOrder(state, route.params.orderId),
   );
   if (order?.status === 'draft') {
-    return <OrderEditorScreen draft={order} />;
+    return <OrderEditorScreen id={order.id} type={order.type} />;
   }
   return (
     <Screen title={t(`orders.types.${order?.type ?? 'order'}`)}>

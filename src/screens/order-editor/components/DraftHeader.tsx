@@ -1,4 +1,5 @@
-import {type ReactElement, useState} from 'react';
+import isEqual from 'fast-deep-equal';
+import {memo, type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Order} from '../../../../models/order';
@@ -13,10 +14,48 @@ import {useAppSelector, useRecord} from '../../../hooks/useStore';
 import {formatDay} from '../../../utils/format';
 import {DraftDetailsSheet} from './DraftDetailsSheet';
 
+interface SummaryProps {
+  label: string;
+  customerName: string;
+  lines: (string | undefined)[];
+  onPress: () => void;
+}
+
+const Summary = memo(function SummaryCard({
+  label,
+  customerName,
+  lines,
+  onPress,
+}: SummaryProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <TouchableCard
+      aria-label={t('editor.detailsOf', {name: customerName})}
+      onPress={onPress}
+      className="flex-row items-center gap-3 px-4 py-2">
+      <View className="flex-1">
+        <Text variant="label" tone="primary">
+          {label}
+        </Text>
+        <Text variant="heading" numberOfLines={1}>
+          {customerName}
+        </Text>
+        {lines.filter(Boolean).map((line, index) => (
+          <Text key={index} variant="small" tone="muted" numberOfLines={1}>
+            {line}
+          </Text>
+        ))}
+      </View>
+      <IconTile name="pencil-outline" />
+    </TouchableCard>
+  );
+}, isEqual);
+
 /** Who, where, when and on what terms, at a glance. A tap opens them for editing. */
 export function DraftHeader({draft}: {draft: Order}): ReactElement {
   const {t} = useTranslation();
   const [isEditing, setEditing] = useState(false);
+  const edit = useCallback(() => setEditing(true), []);
   const customer = useRecord('customers', draft.customerId);
   const customerName = useAppSelector(state =>
     selectCustomerNameOf(state, draft),
@@ -40,25 +79,12 @@ export function DraftHeader({draft}: {draft: Order}): ReactElement {
 
   return (
     <>
-      <TouchableCard
-        aria-label={t('editor.detailsOf', {name: customerName})}
-        onPress={() => setEditing(true)}
-        className="flex-row items-center gap-3 px-4 py-2">
-        <View className="flex-1">
-          <Text variant="label" tone="primary">
-            {`${t(`orders.types.${draft.type}`)} ${shortReference(draft.id)}`}
-          </Text>
-          <Text variant="heading" numberOfLines={1}>
-            {customerName}
-          </Text>
-          {lines.filter(Boolean).map((line, index) => (
-            <Text key={index} variant="small" tone="muted" numberOfLines={1}>
-              {line}
-            </Text>
-          ))}
-        </View>
-        <IconTile name="pencil-outline" />
-      </TouchableCard>
+      <Summary
+        label={`${t(`orders.types.${draft.type}`)} ${shortReference(draft.id)}`}
+        customerName={customerName}
+        lines={lines}
+        onPress={edit}
+      />
       {isEditing && (
         <DraftDetailsSheet draft={draft} onClose={() => setEditing(false)} />
       )}

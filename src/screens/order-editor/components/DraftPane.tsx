@@ -6,6 +6,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {FootBar} from '../../../components/FootBar';
 import {List} from '../../../components/List';
 import {useCurrentSale, usePricedToday} from '../../../hooks/useCurrentOrder';
+import {useRecord} from '../../../hooks/useStore';
 import {ConvertButton} from '../../orders/components/ConvertButton';
 import {Totals} from '../../orders/components/Totals';
 import {DraftActions} from './DraftActions';
@@ -21,16 +22,18 @@ import {SignatureSheet} from './SignatureSheet';
 const keyOf = (row: OrderLine): string => row.productId;
 
 interface DraftPaneProps {
-  saved: Order;
+  orderId: string;
   onPaste: () => void;
 }
 
-/** The order being written: its header, its rows, and its total above Save and Submit. */
-export function DraftPane({saved, onPaste}: DraftPaneProps): ReactElement {
+function Contents({
+  orderId,
+  saved,
+  onPaste,
+}: DraftPaneProps & {saved: Order}): ReactElement {
   const {t} = useTranslation();
   const draft = usePricedToday(saved);
   const sale = useCurrentSale();
-  const {id: orderId} = draft;
   const [wasBlocked, setBlocked] = useState(false);
   const [isSigning, setSigning] = useState(false);
   const [noted, setNoted] = useState<OrderLine>();
@@ -57,6 +60,8 @@ export function DraftPane({saved, onPaste}: DraftPaneProps): ReactElement {
         keyExtractor={keyOf}
         renderRow={renderRow}
         initialNumToRender={5}
+        // Leaves unchanged rows alone. FlatList has it, but its types do not.
+        {...{strictMode: true}}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={
           <View className="gap-2 pt-1">
@@ -111,6 +116,12 @@ export function DraftPane({saved, onPaste}: DraftPaneProps): ReactElement {
       )}
     </View>
   );
+}
+
+/** The order being written: its header, its rows, and its total above Save and Submit. */
+export function DraftPane(props: DraftPaneProps): ReactElement | null {
+  const saved = useRecord('orders', props.orderId);
+  return saved ? <Contents {...props} saved={saved} /> : null;
 }
 
 const styles = StyleSheet.create({
