@@ -51,6 +51,8 @@ export function BreakHint(props: BreakHintProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   hint: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
     justifyContent: 'center',
     minHeight: SIZES.target,
     paddingHorizontal: 10,

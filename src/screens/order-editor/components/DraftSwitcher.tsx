@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -50,6 +51,7 @@ export const DraftSwitcher = memo(function Switcher(props: {
   const dispatch = useAppDispatch();
   const choices = useAppSelector(selectChoices, areSame);
   const currentId = useCurrentDraftId();
+  const isOnTop = useIsFocused();
   const [isStarting, setStarting] = useState(false);
   const start = {
     label: t('orders.new.order'),
@@ -71,6 +73,8 @@ export const DraftSwitcher = memo(function Switcher(props: {
       ]}>
       <View className="flex-1">
         <Chips
+          // A covered screen cannot scroll the chosen draft into view.
+          key={String(isOnTop)}
           label={t('editor.drafts')}
           choices={choices}
           value={currentId ?? ''}
