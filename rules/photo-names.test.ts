@@ -2,19 +2,19 @@ import {inViewOrder, matcherOfPhotos} from './photo-names';
 
 // prettier-ignore
 const SKUS = [
-  '4058NB', '4058NB/09', '003.600.02', 'KT-101', 'KT-102', 'A-1', 'A-12',
+  'MG40', 'MG40/09', '101.250.07', 'KT-101', 'KT-102', 'A-1', 'A-12',
   'B/7', 'B-7', 'Café-3', '2', '4058',
 ];
 const match = matcherOfPhotos(SKUS.map(sku => ({sku})));
 
 test.each([
-  ['4058NB-09.jpg', ['4058NB/09']],
-  ['4058nb_09.JPEG', ['4058NB/09']],
-  ['4058NB:09.jpg', ['4058NB/09']],
-  ['4058NB-09_2.jpg', ['4058NB/09']],
-  ['4058NB (2).png', ['4058NB']],
-  ['003.600.02.jpg', ['003.600.02']],
-  ['003.600.02', ['003.600.02']],
+  ['MG40-09.jpg', ['MG40/09']],
+  ['mg40_09.JPEG', ['MG40/09']],
+  ['MG40:09.jpg', ['MG40/09']],
+  ['MG40-09_2.jpg', ['MG40/09']],
+  ['MG40 (2).png', ['MG40']],
+  ['101.250.07.jpg', ['101.250.07']],
+  ['101.250.07', ['101.250.07']],
   ['KT101.jpg', ['KT-101']],
   ['Harbor teapot KT-101 back.jpg', ['KT-101']],
   ['Cafe\u0301-3.jpg', ['Café-3']],

@@ -14,7 +14,7 @@ const VERSIONS: Version[] = ['full', 'display', 'thumb'];
 
 /** In 256 folders, so that none grows too long to list. */
 export const pathOfVersion = (
-  {MEDIA_DIR}: Settings,
+  {MEDIA_DIR}: Pick<Settings, 'MEDIA_DIR'>,
   id: string,
   version: Version,
 ): string => path.join(MEDIA_DIR, id.slice(0, 2), `${id}.${version}`);

@@ -1,4 +1,5 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import {once} from 'node:events';
 import {readdir} from 'node:fs/promises';
 import {request} from 'node:http';
 import {json} from 'node:stream/consumers';
@@ -193,20 +194,21 @@ describe('a refusal says why, and leaves nothing behind', () => {
     }
   });
 
-  const sendRaw = (body, length = body.length) =>
-    new Promise((resolve, reject) => {
-      const headers = {
-        authorization: `Bearer ${manager.token}`,
-        'content-type': 'multipart/form-data; boundary=edge',
-        'content-length': length,
-      };
-      const sent = request(`${server.url}/media`, {method: 'POST', headers})
-        .on('response', reply =>
-          resolve(json(reply).finally(() => sent.destroy())),
-        )
-        .on('error', reject);
-      sent.write(body);
-    });
+  function startRaw(body, length = body.length) {
+    const headers = {
+      authorization: `Bearer ${manager.token}`,
+      'content-type': 'multipart/form-data; boundary=edge',
+      'content-length': length,
+    };
+    const sent = request(`${server.url}/media`, {method: 'POST', headers});
+    sent.on('error', () => {}).write(body);
+    return sent;
+  }
+  async function sendRaw(body, length) {
+    const sent = startRaw(body, length);
+    const [reply] = await once(sent, 'response');
+    return json(reply).finally(() => sent.destroy());
+  }
   const START =
     '--edge\r\ncontent-disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n';
 
@@ -214,6 +216,18 @@ describe('a refusal says why, and leaves nothing behind', () => {
     const before = await storedFiles();
     expect((await sendRaw(START + PDF)).error.code).toBe('cutShort');
     expect(await storedFiles()).toBe(before);
+  });
+
+  test('a sender who goes away', async () => {
+    async function countOnceNot(count) {
+      const now = await storedFiles();
+      return now === count ? countOnceNot(count) : now;
+    }
+    const before = await storedFiles();
+    const sent = startRaw(START + PDF, MEGABYTE);
+    const during = await countOnceNot(before);
+    sent.destroy();
+    expect(await countOnceNot(during)).toBe(before);
   });
 
   test('more than 500 MB, before it is sent', async () => {

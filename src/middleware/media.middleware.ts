@@ -37,10 +37,17 @@ export const keepMediaOnDevice =
         queue.start();
       } else {
         queue.stop();
-        queue.report();
       }
+      queue.report();
     }
 
+    media.onRoomGivenUp = () => {
+      // Count again, and leave that room alone until the next sync.
+      counted = undefined;
+      hasSynced = false;
+      queue.stop();
+      turn.runExclusive(review);
+    };
     const stopListening = dispatch(
       listen({
         predicate: (action, state, before) =>

@@ -52,7 +52,7 @@ export const media = {
     title: 'Product photos',
     heading: 'Add many photos at once',
     explanation:
-      'Name each file after its product’s SKU. Any mark can stand for another, so 4058NB-09.jpg is for 4058NB/09. For more views add a number or a word, as in 4058NB-09_2.jpg.',
+      'Name each file after its product’s SKU. A dash can stand for a slash, so MG40-09.jpg is for MG40/09. For more views add a number or a word, as in MG40-09_2.jpg.',
     choose: 'Choose photos',
     chooseOthers: 'Choose others',
     matched_one: '1 photo matches a product',

@@ -22,7 +22,7 @@ export class DownloadQueue {
   private readonly failed = new Set<string>();
   private unanswered = 0;
   private tally = {total: 0, bytes: 0, isDiskFull: false};
-  private reportedAt = 0;
+  private nextReport?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly library: MediaLibrary,
@@ -58,7 +58,6 @@ export class DownloadQueue {
     this.waiting = untried.concat(retried.slice(0, RETRIES_PER_SYNC)).reverse();
     this.unanswered = 0;
     this.tally.isDiskFull = false;
-    this.reportedAt = 0;
     this.advance();
   }
 
@@ -68,7 +67,8 @@ export class DownloadQueue {
   }
 
   report(): void {
-    this.reportedAt = Date.now();
+    clearTimeout(this.nextReport);
+    this.nextReport = undefined;
     this.onStatus({
       ...this.tally,
       done: this.tally.total - this.missing.size,
@@ -82,10 +82,6 @@ export class DownloadQueue {
       if (!this.running.has(name)) {
         this.download(name);
       }
-    }
-    const isDue = Math.abs(Date.now() - this.reportedAt) > REPORT_EVERY_MS;
-    if (isDue || this.running.size === 0) {
-      this.report();
     }
   }
 
@@ -109,6 +105,11 @@ export class DownloadQueue {
     }
     this.running.delete(name);
     this.advance();
+    if (this.running.size === 0) {
+      this.report();
+    } else {
+      this.nextReport ??= setTimeout(() => this.report(), REPORT_EVERY_MS);
+    }
   }
 
   private noteFailure(name: string, error: unknown): void {

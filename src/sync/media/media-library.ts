@@ -36,6 +36,7 @@ function checkReply(
 /** The pictures and videos that one account has on this device. */
 export class MediaLibrary {
   readonly folder: MediaFolder;
+  onRoomGivenUp: () => void = () => {};
   private listing?: Promise<Map<string, number>>;
   private readonly downloads = new Map<string, Promise<void>>();
   private readonly watchers = new Set<(name: string) => void>();
@@ -89,6 +90,7 @@ export class MediaLibrary {
           if (!(await this.giveUpRoom())) {
             throw error;
           }
+          this.onRoomGivenUp();
           await storage.setMany(entries);
         }),
     };

@@ -214,14 +214,17 @@ describe('a full disk', () => {
     expect(await syncMedia()).toBe('complete');
   });
 
-  test('takes room from media to save an order', async () => {
+  test('takes room from media to save an order, and says what is missing', async () => {
     await syncMedia();
-    stop();
     tablet.device.beforeDisk = operation => {
       if (operation === 'write' && stored().size === FILES) {
         throw new Error('No space left on device');
       }
     };
-    expect(await numberOfNewOrder()).toMatch(/^SO-/);
+    const write = () => tablet.writeDraft(customer, [[teapot, 1]]);
+    expect(await restAfter(write)).toBe('failed');
+
+    tablet.device.beforeDisk = () => {};
+    expect(await syncMedia()).toBe('complete');
   });
 });

@@ -107,7 +107,7 @@ export function Gallery({product, heightInScroll}: GalleryProps): ReactElement {
       <View
         style={[
           height ? {height} : styles.fill,
-          !isFullScreen && [styles.stage, {backgroundColor: colors.card}],
+          !isFullScreen && styles.stage,
         ]}>
         <Pager
           {...place}
@@ -140,6 +140,6 @@ export function Gallery({product, heightInScroll}: GalleryProps): ReactElement {
 const styles = StyleSheet.create({
   fill: {flex: 1},
   stage: {borderRadius: RADII.largeCard, overflow: 'hidden'},
-  photo: {flex: 1, backgroundColor: 'transparent'},
+  photo: {flex: 1, borderRadius: RADII.largeCard},
   corner: {position: 'absolute', top: 12, right: 12, borderRadius: RADII.field},
 });

@@ -37,6 +37,7 @@ export function Video({
   const [playing, setPlaying] = useState<MediaSource | 'failed'>();
   const onError = useCallback(() => setPlaying('failed'), []);
   const isPlaying = typeof playing === 'object';
+  const backgroundColor = source && !playing ? colors.fillShade : colors.scrim;
   useHeldSwipe(isPlaying);
   if (playing && !isInSight) {
     setPlaying(undefined);
@@ -51,7 +52,7 @@ export function Video({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={[styles.shade, {backgroundColor: colors.scrim}]}>
+      <View style={[styles.shade, {backgroundColor}]}>
         {isPlaying ? (
           <VideoView label={label} source={playing} onError={onError} />
         ) : (
