@@ -6,6 +6,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Product} from '../../../../models/product';
 import {IconButton} from '../../../components/Button';
+import {DragSurface} from '../../../components/DragSurface';
 import {Pager} from '../../../components/media/Pager';
 import {Picture} from '../../../components/media/Picture';
 import {Zoom} from '../../../components/media/Zoom';
@@ -102,9 +103,10 @@ export function Gallery({product, heightInScroll}: GalleryProps): ReactElement {
     );
   }
 
+  const Stage = height ? View : DragSurface;
   const gallery = (
     <View className={height ? 'gap-3' : 'flex-1 gap-3'}>
-      <View
+      <Stage
         style={[
           height ? {height} : styles.fill,
           !isFullScreen && styles.stage,
@@ -124,7 +126,7 @@ export function Gallery({product, heightInScroll}: GalleryProps): ReactElement {
             onPress={() => setFullScreen(!isFullScreen)}
           />
         </View>
-      </View>
+      </Stage>
       {count > 1 && <GalleryStrip {...place} imageUrls={imageUrls} />}
     </View>
   );
