@@ -1,4 +1,4 @@
-import type {ReactElement, RefCallback} from 'react';
+import {type ReactElement, type RefCallback, useContext} from 'react';
 import {
   type FieldValues,
   type Path,
@@ -6,6 +6,7 @@ import {
   useController,
 } from 'react-hook-form';
 import type {SchemaForm} from '../../hooks/useSchemaForm';
+import {BusyFieldsContext} from './held-save';
 
 export interface Binding<Value> {
   value: Value;
@@ -30,12 +31,13 @@ export function Bound<Values extends FieldValues, Name extends Path<Values>>({
   children,
 }: BoundProps<Values, Name>): ReactElement {
   const {field, fieldState} = useController({control: form.control, name});
+  const isHeld = useContext(BusyFieldsContext).areAny;
   return children({
     // To the form, undefined means "as it was", so an emptied field is null there.
     value: (field.value ?? undefined) as PathValue<Values, Name>,
     onChange: value => field.onChange(value ?? null),
     error: fieldState.error?.message,
     ref: field.ref,
-    onSubmitEditing: form.submit,
+    onSubmitEditing: () => isHeld || form.submit(),
   });
 }

@@ -1,4 +1,4 @@
-import {type ReactElement, type ReactNode, useReducer} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {type FieldValues, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,7 +7,7 @@ import type {SchemaForm} from '../../hooks/useSchemaForm';
 import {Button} from '../Button';
 import {Notice} from '../Notice';
 import {Sheet} from '../Sheet';
-import {BusyFieldsContext} from './held-save';
+import {BusyFieldsContext, useBusyFields} from './held-save';
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
@@ -26,11 +26,8 @@ export function FormSheet<Values extends FieldValues>(
   const {title, form, saveLabel, extraButton, onClose, children} = props;
   const {t} = useTranslation();
   const {isDirty, isSubmitting} = useFormState({control: form.control});
-  const [busyFields, countBusy] = useReducer(
-    (count: number, change: number) => count + change,
-    0,
-  );
-  const leave = useGuardedClose(isDirty || busyFields > 0, onClose);
+  const busyFields = useBusyFields();
+  const leave = useGuardedClose(isDirty || busyFields.areAny, onClose);
 
   const footer = (
     <View className="flex-1 gap-3">
@@ -41,7 +38,7 @@ export function FormSheet<Values extends FieldValues>(
           label={saveLabel ?? t('common.save')}
           grow
           isBusy={isSubmitting}
-          disabled={busyFields > 0}
+          disabled={busyFields.areAny}
           onPress={form.submit}
         />
       </View>
@@ -49,7 +46,7 @@ export function FormSheet<Values extends FieldValues>(
   );
   return (
     <Sheet title={title} onClose={leave} footer={footer}>
-      <BusyFieldsContext value={countBusy}>{children}</BusyFieldsContext>
+      <BusyFieldsContext value={busyFields}>{children}</BusyFieldsContext>
     </Sheet>
   );
 }
