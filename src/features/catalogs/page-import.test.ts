@@ -24,13 +24,13 @@ async function startImport(heights, pages = []) {
   let state = {...newImport([{name: 'spring.pdf'}]), mediaId: media.id};
   return {
     device: tablet.device,
-    run: () =>
+    run: ({signal} = new AbortController()) =>
       tablet.dispatch(
         importPages({
           catalogId: catalog.id,
           from: state,
           onProgress: next => (state = next),
-          signal: new AbortController().signal,
+          signal,
         }),
       ),
     pages: () => selectRecord(tablet.state, 'catalogs', catalog.id).pages,
@@ -50,6 +50,14 @@ test('an import that loses its connection keeps its pages, and goes on without a
   expect(pages().length).toBeGreaterThan(0);
   expect(await run()).toMatchObject({files: [], pages: 12});
   expect(pages().map(page => page.height)).toEqual(heights);
+});
+
+test('an import that is stopped while it saves asks for no more pages', async () => {
+  const {device, run, pages} = await startImport(Array(12).fill(75));
+  const stopper = new AbortController();
+  device.beforeDisk = () => pages().length > 0 && stopper.abort();
+  await run(stopper);
+  expect(pages().length).toBeLessThan(12);
 });
 
 test('pages that a catalog has no room for are refused on the device, with the limit', async () => {

@@ -113,7 +113,7 @@ export const importPages =
         state.mediaId ??
         (await dispatch(uploadMedia({...upload, file, kind: 'pdf'}))).id;
       report({mediaId, share: 0});
-      while (state.share < 1) {
+      while (state.share < 1 && !signal.aborted) {
         const {pages, pageCount} = await readPages({
           mediaId,
           from: state.pdfPagesAdded,
@@ -126,6 +126,9 @@ export const importPages =
 
     for (const file of from.files) {
       await (isPdf(file) ? addPdf(file) : addImage(file));
+      if (signal.aborted) {
+        break;
+      }
       report(atNextFile(state));
     }
     return state;

@@ -3,25 +3,19 @@ import {useTranslation} from 'react-i18next';
 import type {Product} from '../../../../models/product';
 import {EmptyState} from '../../../components/EmptyState';
 import {PickerSheet} from '../../../components/PickerSheet';
-import {
-  searchProducts,
-  selectProductsByName,
-} from '../../../features/products/products.selectors';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useProductSource} from '../../admin/hooks/usePickerSources';
 
 export function HotspotProductPicker(props: {
   onPick: (product: Product) => void;
   onClose: () => void;
 }): ReactElement {
   const {t} = useTranslation();
-  const products = useAppSelector(selectProductsByName);
+  const products = useProductSource();
   return (
     <PickerSheet
       {...props}
       title={t('catalogEditor.chooseProduct')}
-      items={products}
-      search={searchProducts}
-      describe={({name, sku}) => ({title: name, detail: sku})}
+      {...products}
       empty={
         <EmptyState
           icon="tag-multiple-outline"
