@@ -57,3 +57,5 @@ const WEIGHTS: Partial<Record<Entity, number>> = {
 
 /** About how many price tiers one record is as large as. It sizes pages and buckets. */
 export const weightOf = (entity: Entity): number => WEIGHTS[entity] ?? 1;
+
+export const recordKey = ({entity, id}: RecordRef): string => `${entity}/${id}`;

@@ -49,6 +49,9 @@ export const quantity = wholeNumber(1, LIMITS.quantity);
 
 /** "007.5" becomes "7.50", and "0.1250" becomes "0.125". */
 function tidyDecimal(value: string, places: number): string {
+  if (places === 2 && /^[1-9]\d*\.\d\d$/.test(value)) {
+    return value;
+  }
   const [whole = '', fraction = ''] = value.split('.');
   const digits = fraction.replace(/0+$/, '').padEnd(places, '0');
   return whole.replace(/^0+(?=\d)/, '') + (digits && `.${digits}`);

@@ -105,8 +105,11 @@ export class MemoryStore implements RecordStore, Snapshot, Transaction {
   tombstones: Transaction['tombstones'] = async ids =>
     [...this.deletions.values()].filter(({id}) => ids.includes(id));
 
-  results: Transaction['results'] = async (userId, changeIds) =>
-    changeIds.flatMap(id => this.answers.get(`${userId}/${id}`) ?? []);
+  results: Transaction['results'] = async of =>
+    of.flatMap(({userId, changeId}) => {
+      const result = this.answers.get(`${userId}/${changeId}`);
+      return result ? [{userId, result}] : [];
+    });
 
   handedOver: Transaction['handedOver'] = async (repId, since) =>
     this.handovers

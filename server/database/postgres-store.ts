@@ -58,12 +58,14 @@ const transactionOf = (database: Database): Transaction => ({
     return rows;
   },
 
-  async results(userId, changeIds) {
-    const {rows} = await sql<{result: Result}>`
-      select result from change_results
-      where user_id = ${userId} and change_id = any(${changeIds})
+  async results(of) {
+    const {rows} = await sql<{userId: string; result: Result}>`
+      select user_id as "userId", result
+      from unnest(${of.map(it => it.userId)}::uuid[], ${of.map(it => it.changeId)}::text[])
+        as asked (user_id, change_id)
+      join change_results using (user_id, change_id)
     `.execute(database);
-    return rows.map(row => row.result);
+    return rows;
   },
 
   async handedOver(repId, since) {

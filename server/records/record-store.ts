@@ -63,7 +63,9 @@ export interface Handover {
 export interface Transaction extends RecordReader {
   findIds(entity: Entity, key: string, value: string): Promise<string[]>;
   tombstones(ids: readonly string[]): Promise<Tombstone[]>;
-  results(userId: string, changeIds: readonly string[]): Promise<Result[]>;
+  results(
+    of: readonly {userId: string; changeId: string}[],
+  ): Promise<Batch['results']>;
   /** Ids of the records that left this rep since then. */
   handedOver(repId: string, since: Date): Promise<string[]>;
   counters(): Promise<Counters>;

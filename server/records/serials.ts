@@ -4,7 +4,7 @@ import {formatOrderNumber} from '../../rules/order-numbers';
 import type {Counter} from './record-store';
 import type {Workspace} from './workspace';
 
-const LOOK_AHEAD = 50;
+const LOOK_AHEAD = 20;
 
 interface Series {
   counter: Counter;
@@ -20,13 +20,16 @@ async function nextFreeCode(
 ): Promise<string> {
   for (;;) {
     const serial = await workspace.nextSerial(counter);
-    // Asking for a block at a time makes one query serve a long push.
-    const block = Array.from(
-      {length: LOOK_AHEAD - (serial % LOOK_AHEAD)},
-      (_, offset) => codeKey(format(serial + offset)),
-    );
-    await workspace.find(entity, key, block);
-    const holders = await workspace.find(entity, key, block.slice(0, 1));
+    const codeOf = (ahead: number): string => codeKey(format(serial + ahead));
+    // Asking for a block at a time makes a few queries serve a long push.
+    if (serial % LOOK_AHEAD === 0) {
+      await workspace.find(
+        entity,
+        key,
+        Array.from({length: LOOK_AHEAD}, (_, ahead) => codeOf(ahead)),
+      );
+    }
+    const holders = await workspace.find(entity, key, [codeOf(0)]);
     if (holders.length === 0) {
       return format(serial);
     }

@@ -1,5 +1,11 @@
 import {type Company, COMPANY_ID, UNNAMED_COMPANY} from '../../models/company';
-import {byEntity, type Entity, type RecordOf} from '../../models/entities';
+import {
+  byEntity,
+  type Entity,
+  type RecordOf,
+  recordKey,
+  type RecordRef,
+} from '../../models/entities';
 import type {Result} from '../../models/sync';
 import {dayIn} from '../../rules/calendar';
 import {distinct} from '../../rules/collections';
@@ -26,6 +32,7 @@ export class Workspace {
   readonly now: string;
   private readonly caches: RecordCaches;
   private readonly tombstones = new Map<string, Tombstone>();
+  private readonly deletions = new Map<string, string>();
   private readonly results: Batch['results'] = [];
   private readonly passwords: Batch['passwords'] = [];
   private readonly signedOut = new Set<string>();
@@ -81,10 +88,23 @@ export class Workspace {
     return this.caches[entity].revise(record.id, record);
   }
 
+  async loadTombstones(ids: readonly string[]): Promise<void> {
+    for (const tombstone of await this.transaction.tombstones(ids)) {
+      this.deletions.set(recordKey(tombstone), tombstone.deletedAt);
+    }
+  }
+
+  /** Of a record whose tombstone was loaded, or that was removed here. */
+  deletedAt(record: RecordRef): string | undefined {
+    return this.deletions.get(recordKey(record));
+  }
+
   remove(tombstone: Tombstone): Promise<void> {
-    const {entity, id} = tombstone;
-    this.tombstones.set(`${entity}/${id}`, tombstone);
-    return this.caches[entity].revise(id, undefined);
+    if (tombstone.deletedAt > (this.deletedAt(tombstone) ?? '')) {
+      this.deletions.set(recordKey(tombstone), tombstone.deletedAt);
+      this.tombstones.set(recordKey(tombstone), tombstone);
+    }
+    return this.caches[tombstone.entity].revise(tombstone.id, undefined);
   }
 
   /** The next serial of a series. Only a commit uses it up, so there are no gaps. */

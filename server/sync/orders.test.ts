@@ -84,6 +84,19 @@ describe.each(BOTH_STORES)('orders on %s', (_, start) => {
     ]);
   });
 
+  test('a push that is refused whole takes none of those beside it along', async () => {
+    const pushWith = epoch =>
+      rep.call('POST', '/sync/push', {
+        epoch,
+        changes: [put('orders', tenTeapots())],
+      });
+    const answers = await Promise.all(['', '', 'past', '', ''].map(pushWith));
+    expect(answers.map(answer => answer.status)).toEqual([
+      200, 200, 409, 200, 200,
+    ]);
+    expect(await orders()).toHaveLength(4);
+  });
+
   test('a submitted order keeps its copies when the customer and product change', async () => {
     const order = tenTeapots({customerName: 'As the buyer saw it'});
     await send(order);

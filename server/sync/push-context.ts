@@ -1,16 +1,14 @@
-import type {Entity, RecordRef} from '../../models/entities';
+import type {Entity} from '../../models/entities';
 import type {SyncedRecord} from '../../models/fields';
 import type {User} from '../../models/user';
 import {HANDOVER_GRACE_DAYS, isManager} from '../../rules/access';
 import {DAY_MS} from '../../rules/calendar';
+import type {PriceList} from '../../rules/price-list';
 import type {Workspace} from '../records/workspace';
 import {conflict, forbidden} from '../refusal';
 
-const keyOf = ({entity, id}: RecordRef): string => `${entity}/${id}`;
-
 /** Who is pushing, what they hold, and which of two versions is the later. */
 export class PushContext {
-  private readonly deletedAt = new Map<string, string>();
   private formerlyHeld?: Set<string>;
 
   constructor(
@@ -18,13 +16,9 @@ export class PushContext {
     readonly user: User,
     /** The address at which they reached the server. */
     readonly origin?: string,
+    /** Of every product that is ordered, if already loaded. */
+    readonly prices?: PriceList,
   ) {}
-
-  async loadTombstones(ids: readonly string[]): Promise<void> {
-    for (const tombstone of await this.workspace.transaction.tombstones(ids)) {
-      this.deletedAt.set(keyOf(tombstone), tombstone.deletedAt);
-    }
-  }
 
   /** Last write wins, and a tie goes to the later arrival. */
   async checkLatest(
@@ -32,7 +26,7 @@ export class PushContext {
     {id, updatedAt}: SyncedRecord,
   ): Promise<void> {
     const stored = await this.workspace.get(entity, id);
-    const rival = stored?.updatedAt ?? this.deletedAt.get(keyOf({entity, id}));
+    const rival = stored?.updatedAt ?? this.workspace.deletedAt({entity, id});
     if (rival !== undefined && rival > updatedAt) {
       throw conflict(
         'superseded',
@@ -41,13 +35,6 @@ export class PushContext {
           : 'Someone deleted this after you changed it.',
       );
     }
-  }
-
-  async remove(entity: Entity, {id, updatedAt}: SyncedRecord): Promise<void> {
-    const earlier = this.deletedAt.get(keyOf({entity, id})) ?? '';
-    const deletedAt = earlier > updatedAt ? earlier : updatedAt;
-    this.deletedAt.set(keyOf({entity, id}), deletedAt);
-    await this.workspace.remove({entity, id, deletedAt});
   }
 
   /** A rep holds what is assigned to them and, for work already queued, what lately was. */

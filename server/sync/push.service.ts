@@ -1,10 +1,14 @@
 import {ENTITIES, type Entity, type RecordOf} from '../../models/entities';
+import {LIMITS} from '../../models/limits';
 import type {Change, Result} from '../../models/sync';
 import type {User} from '../../models/user';
 import {writesEntity} from '../../rules/access';
+import {distinct} from '../../rules/collections';
+import type {PriceList} from '../../rules/price-list';
 import {checkUnused, loadRefs, preload} from '../records/integrity';
 import {loadPriceList} from '../records/price-list';
-import {writeRecords} from '../records/workspace';
+import {shareTurns} from '../records/shared-turns';
+import type {Workspace} from '../records/workspace';
 import {forbidden, invalid, Refusal} from '../refusal';
 import type {CoreServices} from '../services';
 import {checkEpoch} from './epoch';
@@ -24,22 +28,36 @@ const putsOf = <E extends Entity>(
       : [],
   );
 
-/** Reads what the whole push will need in a few queries, in place of several for each change. */
-async function loadFor(context: PushContext, changes: Change[]): Promise<void> {
-  const {workspace} = context;
+const PRICED_BY: readonly Entity[] = [
+  'productLines',
+  'products',
+  'priceTiers',
+  'promotions',
+];
+
+/**
+ * Reads what all the changes will need in a few queries, in place of several
+ * for each. Resolves to their price list, unless one of them changes it.
+ */
+async function loadFor(
+  workspace: Workspace,
+  changes: Change[],
+): Promise<PriceList | undefined> {
   const targets = changes.map(({entity, record}) => ({entity, id: record.id}));
-  await context.loadTombstones(targets.map(({id}) => id));
+  await workspace.loadTombstones(targets.map(({id}) => id));
   await loadRefs(workspace, targets);
   for (const entity of ENTITIES) {
     await preload(workspace, entity, putsOf(changes, entity));
   }
-  const submitted = putsOf(changes, 'orders').filter(
-    order => order.status === 'pendingSync',
-  );
-  await loadPriceList(
+  const prices = await loadPriceList(
     workspace,
-    submitted.flatMap(order => order.lines.map(line => line.productId)),
+    putsOf(changes, 'orders')
+      .filter(order => order.status === 'pendingSync')
+      .flatMap(order => order.lines.map(line => line.productId)),
   );
+  return changes.some(({entity}) => PRICED_BY.includes(entity))
+    ? undefined
+    : prices;
 }
 
 async function apply<E extends Entity>(
@@ -60,7 +78,8 @@ async function apply<E extends Entity>(
     await context.checkLatest(entity, change.record);
     await checkUnused(context.workspace, {entity, id: stored.id});
   }
-  return context.remove(entity, change.record);
+  const {id, updatedAt: deletedAt} = change.record;
+  return context.workspace.remove({entity, id, deletedAt});
 }
 
 async function decide(
@@ -87,43 +106,70 @@ async function decide(
   }
 }
 
-/** Applies changes in order, in one transaction with their results, so that a repeat is harmless. */
-export function push(
-  services: CoreServices,
-  user: User,
-  sent: readonly unknown[],
-  knownEpoch?: string,
-  origin?: string,
-): Promise<Result[]> {
-  return writeRecords(services, async workspace => {
-    await checkEpoch(workspace.transaction, knownEpoch);
-    const changes = sent.map(change => readChange(change, workspace.now));
-    const earlier = await workspace.transaction.results(
-      user.id,
-      changes.map(({id}) => id),
-    );
-    const answered = new Map(earlier.map(result => [result.id, result]));
-    const context = new PushContext(workspace, user, origin);
-    await loadFor(
-      context,
+export interface Push {
+  user: User;
+  changes: readonly unknown[];
+  epoch?: string;
+  /** The address at which the user reached the server. */
+  origin?: string;
+}
+
+async function applyPushes(
+  workspace: Workspace,
+  pushes: Push[],
+): Promise<Result[][]> {
+  for (const epoch of distinct(pushes.map(push => push.epoch))) {
+    await checkEpoch(workspace.transaction, epoch);
+  }
+  const read = pushes.map(push => ({
+    ...push,
+    changes: push.changes.map(change => readChange(change, workspace.now)),
+  }));
+  const earlier = await workspace.transaction.results(
+    read.flatMap(({user, changes}) =>
+      changes.map(({id}) => ({userId: user.id, changeId: id})),
+    ),
+  );
+  const answered = new Map(
+    earlier.map(({userId, result}) => [userId + result.id, result]),
+  );
+  const prices = await loadFor(
+    workspace,
+    read.flatMap(({user, changes}) =>
       changes.filter(
         (change): change is Change =>
-          !('fault' in change) && !answered.has(change.id),
+          !('fault' in change) && !answered.has(user.id + change.id),
       ),
-    );
+    ),
+  );
 
+  const replies: Result[][] = [];
+  for (const {user, origin, changes} of read) {
+    const context = new PushContext(workspace, user, origin, prices);
     const results: Result[] = [];
     for (const change of changes) {
-      let result = answered.get(change.id);
+      let result = answered.get(user.id + change.id);
       if (!result) {
         result = await decide(context, change);
         if (change.id !== '') {
-          answered.set(change.id, result);
+          answered.set(user.id + change.id, result);
           workspace.keepResult(user.id, result);
         }
       }
       results.push(result);
     }
-    return results;
-  });
+    replies.push(results);
+  }
+  return replies;
 }
+
+/** A push applies its changes in order, in one transaction with their results, so that a repeat is harmless. */
+export const createPusher = (
+  services: CoreServices,
+): ((push: Push) => Promise<Result[]>) =>
+  shareTurns(
+    services,
+    applyPushes,
+    pushes =>
+      pushes.flatMap(push => push.changes).length <= LIMITS.changesPerPush,
+  );

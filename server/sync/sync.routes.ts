@@ -8,9 +8,11 @@ import type {HttpServer} from '../http/http-server';
 import {originOf} from '../http/origin';
 import type {CoreServices} from '../services';
 import {pull} from './pull.service';
-import {push} from './push.service';
+import {createPusher} from './push.service';
 
 export function syncRoutes(server: HttpServer, services: CoreServices): void {
+  const push = createPusher(services);
+
   server.post(
     '/sync/push',
     {
@@ -23,13 +25,11 @@ export function syncRoutes(server: HttpServer, services: CoreServices): void {
       },
     },
     async request => ({
-      results: await push(
-        services,
-        request.user,
-        request.body.changes,
-        request.body.epoch,
-        originOf(request),
-      ),
+      results: await push({
+        ...request.body,
+        user: request.user,
+        origin: originOf(request),
+      }),
       serverTime: services.clock().toISOString(),
     }),
   );

@@ -101,7 +101,7 @@ export async function writeDraft(
   const admitted = await admit(context, sent, stored);
   const submission =
     sent.status === 'pendingSync'
-      ? await checkSubmission(workspace, admitted, stored)
+      ? await checkSubmission(context, admitted, stored)
       : undefined;
   // A Submit beats any edit or delete of the same draft, whatever the times.
   if (!submission) {

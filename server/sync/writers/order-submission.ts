@@ -5,7 +5,7 @@ import {withMissingCopies} from '../../../rules/order-copy';
 import {pricingDay} from '../../../rules/order-date';
 import {priceRows} from '../../../rules/pricing';
 import {loadPriceList} from '../../records/price-list';
-import type {Workspace} from '../../records/workspace';
+import type {PushContext} from '../push-context';
 
 export interface Submission {
   /** The order as it is stored if there are no problems. */
@@ -15,16 +15,18 @@ export interface Submission {
 
 /** Prices a submitted order again, with the rules that the device used. */
 export async function checkSubmission(
-  workspace: Workspace,
+  {workspace, prices: loaded}: PushContext,
   sent: Order,
   stored: Order | undefined,
 ): Promise<Submission> {
   const today = await workspace.today();
   const orderDate = sent.orderDate ?? pricingDay(stored, today);
-  const prices = await loadPriceList(
-    workspace,
-    sent.lines.map(line => line.productId),
-  );
+  const prices =
+    loaded ??
+    (await loadPriceList(
+      workspace,
+      sent.lines.map(line => line.productId),
+    ));
   const priced = priceRows(prices, sent.lines, {
     customerId: sent.customerId,
     day: orderDate,

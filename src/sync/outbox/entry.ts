@@ -1,4 +1,4 @@
-import type {Entity, RecordRef} from '../../../models/entities';
+import {type Entity, recordKey} from '../../../models/entities';
 import type {Reason} from '../../../models/reason';
 import type {Change, Edit} from '../../../models/sync';
 
@@ -23,8 +23,6 @@ export type OutboxEntry<E extends Entity = Entity> = Edit<E> & {
   assigns: boolean;
   seenReturn?: Change['seenReturn'];
 };
-
-export const recordKey = ({entity, id}: RecordRef): string => `${entity}/${id}`;
 
 /** A lost edit has a key of its own, so that editing the winner does not replace it. */
 export const entryKey = ({

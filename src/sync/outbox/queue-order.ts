@@ -1,6 +1,7 @@
+import {recordKey} from '../../../models/entities';
 import {referencesOf} from '../../../models/references';
 import type {Tables} from '../book/stored-book';
-import {entryKey, type OutboxEntry, recordKey} from './entry';
+import {entryKey, type OutboxEntry} from './entry';
 
 export interface Queue {
   /** In the order of their first edit, each after any that it refers to. */
