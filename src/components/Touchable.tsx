@@ -17,6 +17,20 @@ export interface TouchableProps extends Omit<
   ref?: Ref<View>;
 }
 
+interface KeyEvent {
+  key: string;
+  preventDefault: () => void;
+  currentTarget: {role?: string; click?: () => void};
+}
+
+// In a browser Space presses a button by itself, but not a checkbox, a radio button or a tab.
+function pressWithSpace(event: KeyEvent): void {
+  if (event.key === ' ' && event.currentTarget.role !== 'button') {
+    event.preventDefault();
+    event.currentTarget.click?.();
+  }
+}
+
 /** Anything that can be tapped. It shows that it was. */
 export function Touchable({style, ...props}: TouchableProps): ReactElement {
   // NativeWind drops a style given as a function, so the pressed state is ours.
@@ -25,6 +39,7 @@ export function Touchable({style, ...props}: TouchableProps): ReactElement {
     <Pressable
       role="button"
       {...props}
+      {...(props.role && ({onKeyDown: pressWithSpace} as object))}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       style={[

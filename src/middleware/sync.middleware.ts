@@ -29,9 +29,7 @@ export const keepInSync =
       device.onForeground(() => syncWithin(0)),
       device.connectivity.watch(http.serverUrl, network => {
         dispatch(networkChanged(network));
-        if (network.isConnected) {
-          syncWithin(0);
-        }
+        syncWithin(0);
       }),
     ];
     return () => stops.forEach(stopOne => stopOne());

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type {Entity, RecordOf} from '../../../models/entities';
 import type {AppThunk, RootState} from '../../../store';
 import type {OutboxEntry} from '../../sync/outbox/entry';
@@ -88,8 +89,8 @@ export const saveRecord = <E extends Entity>(
 ): AppThunk<Promise<void>> => saveRecords(entity, [record]);
 
 /**
- * Saves a form: a new record, or these fields over the latest version of the
- * one being edited, which a sync may have changed while the form was open.
+ * Saves a form: a new record, or what was changed since `edited` was opened,
+ * so that it does not put back what a sync has changed meanwhile.
  */
 export const saveFields =
   <E extends Entity>(
@@ -99,11 +100,14 @@ export const saveFields =
   ): AppThunk<Promise<RecordOf<E>>> =>
   async (dispatch, getState, {device}) => {
     const id = edited?.id ?? device.newId();
+    const changed = Object.entries(fields).filter(
+      ([name, value]) => !isEqual(value, edited?.[name as keyof RecordOf<E>]),
+    );
     const latest = selectRecord(getState(), entity, id) ?? edited;
     const record = {
       updatedAt: dispatch(serverNow()),
       ...latest,
-      ...fields,
+      ...Object.fromEntries(changed),
       id,
     } as RecordOf<E>;
     await dispatch(queue(entity, 'put', [record]));

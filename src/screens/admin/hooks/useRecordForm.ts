@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import {useState} from 'react';
 import type {DefaultValues, FieldValues, Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -50,15 +49,10 @@ export function useRecordForm<E extends Entity, Values extends FieldValues>(
   const {t} = useTranslation();
   const store = useAppStore();
   const {toast} = useOverlays();
-  const [asOpened] = useState<FieldValues | undefined>(record);
+  const [asOpened] = useState(record);
 
   async function save(values: Values): Promise<void> {
-    // Only what was edited, so that stock imported while the form was open is not put back.
-    const edits = Object.fromEntries(
-      Object.entries(values).filter(
-        ([name, value]) => !isEqual(value, asOpened?.[name]),
-      ),
-    ) as RecordOf<E>;
+    const edits = values as FieldValues as RecordOf<E>;
     const clashes = findClashes(
       entity,
       {...record, ...edits},
@@ -76,7 +70,7 @@ export function useRecordForm<E extends Entity, Values extends FieldValues>(
       );
     }
     if (clashes.length === 0) {
-      const saved = await store.dispatch(saveFields(entity, record, edits));
+      const saved = await store.dispatch(saveFields(entity, asOpened, edits));
       toast({message: t('admin.saved')});
       onClose();
       onSaved?.(saved);

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useFieldArray, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {BLANK_ADDRESS} from '../../../../models/address';
@@ -108,6 +108,7 @@ export function CustomerSheet({
   const dispatch = useAppDispatch();
   const customers = useAppSelector(selectAll.customers);
   const shown = useShownCustomers(customers);
+  const [asOpened] = useState(customer);
   const termChoices = useTermChoices(customer?.paymentTermId);
   const blank = {
     name: suggestedName,
@@ -142,7 +143,7 @@ export function CustomerSheet({
       const unpinned = customer &&
         hasMoved(customer, values) && {lat: undefined, lng: undefined};
       const saved = await dispatch(
-        saveFields('customers', customer, {
+        saveFields('customers', asOpened, {
           ...values,
           ...unpinned,
           shipAddresses,
