@@ -1,9 +1,13 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import type {ErrorReply} from '../../models/api';
+import {MEGABYTE} from '../../rules/media';
 import {invalid, Refusal} from '../refusal';
 import {describeIssues} from './describe-issues';
 
-function asRefusal(error: FastifyError | Refusal): Refusal | undefined {
+function asRefusal(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+): Refusal | undefined {
   if (error instanceof Refusal) {
     return error;
   }
@@ -13,6 +17,14 @@ function asRefusal(error: FastifyError | Refusal): Refusal | undefined {
       message,
     }));
     return invalid(describeIssues(issues));
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const megabytes = request.routeOptions.bodyLimit / MEGABYTE;
+    return new Refusal(
+      413,
+      'tooLarge',
+      `This request is larger than ${megabytes} MB.`,
+    );
   }
   const status = error.statusCode ?? 500;
   return status < 500
@@ -30,7 +42,7 @@ export function replyWithError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  let refusal = asRefusal(error);
+  let refusal = asRefusal(error, request);
   if (!refusal) {
     request.log.error(error);
     refusal = new Refusal(500, 'serverError', 'The server failed. Try again.');

@@ -17,6 +17,7 @@ import {API_VERSION, API_VERSION_HEADER} from '../../models/api';
 import {notFound, Refusal} from '../refusal';
 import type {CoreServices} from '../services';
 import {guardRoutes} from './access';
+import {DRAINING_OPTIONS, drainOnClose} from './draining';
 import {replyWithError} from './errors';
 import {loggerFor, type LogOptions} from './logging';
 import {SECURITY_HEADERS} from './security-headers';
@@ -33,6 +34,16 @@ export interface HttpOptions {
   log?: LogOptions;
   /** The proxies whose word on a caller's address and protocol is taken. */
   trustProxy?: string;
+}
+
+/** A percent sign that starts no valid escape is taken literally. */
+function decodable(url: string): string {
+  try {
+    decodeURI(url);
+    return url;
+  } catch {
+    return url.replaceAll('%', '%25');
+  }
 }
 
 function markReplies(server: HttpServer): void {
@@ -74,6 +85,9 @@ export async function createHttpServer(
     logger: loggerFor(log),
     trustProxy,
     frameworkErrors: replyWithError,
+    // What the router refuses by itself gets none of our headers, and a buyer no page.
+    rewriteUrl: ({url = ''}) => decodable(url),
+    ...DRAINING_OPTIONS,
   }).withTypeProvider<ZodTypeProvider>();
   server.setValidatorCompiler(validatorCompiler);
   // Reply schemas type the handlers and describe the API; checking them again costs time.
@@ -90,6 +104,7 @@ export async function createHttpServer(
     globalDecompression: false,
   });
   markReplies(server);
+  drainOnClose(server);
   guardRoutes(server, services);
   healthRoute(server, services);
   return server;

@@ -9,6 +9,8 @@ export interface LogOptions {
 export const loggerFor = (log?: LogOptions): FastifyServerOptions['logger'] =>
   log && {
     ...log,
+    // A library's warning or a spam filter's refusal can still quote a link.
+    hooks: {streamWrite: line => line.replace(/\/b\/[\w-]+/g, '/b/:token')},
     serializers: {
       req: request => ({
         method: request.method,

@@ -96,8 +96,7 @@ async function attempt(
   );
   await letGo();
   if (error) {
-    // A spam filter's refusal can quote the link.
-    log.warn(`A mail was not sent: ${error.message.replace(/\/b\/\S+/g, '')}`);
+    log.warn(`A mail was not sent: ${error.message}`);
   }
   // A mail whose sending is not recorded goes again, so a cut connection gets a second chance.
   const record = (): Promise<void> => recordAttempt(services, queued, error);
