@@ -101,6 +101,16 @@ export async function settleMail(
   `.execute(database);
 }
 
+/** Gives up on all the mail that is waiting. */
+export async function abandonMail(
+  database: Database,
+  failure: string,
+): Promise<void> {
+  await sql`
+    update mail_queue set is_settled = true, failure = ${failure} where not is_settled
+  `.execute(database);
+}
+
 export async function settledMail(database: Database): Promise<QueuedMail[]> {
   const {rows} = await sql<QueuedMail>`
     select ${FIELDS} from mail_queue where is_settled

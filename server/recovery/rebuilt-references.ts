@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {customerSchema} from '../../models/customer';
+import {type Customer, customerSchema} from '../../models/customer';
 import type {Order, OrderLine} from '../../models/order';
 import {productSchema} from '../../models/product';
 import {codeKey} from '../../rules/codes';
@@ -9,6 +9,9 @@ import {saveLeniently} from '../sync/writers/customers';
 // Any real version of the record is later than this.
 const updatedAt = new Date(0).toISOString();
 const UNKNOWN = 'Recovered';
+
+export const isRebuilt = (customer: Customer): boolean =>
+  customer.updatedAt === updatedAt;
 
 async function lineIdFor(
   workspace: Workspace,

@@ -11,7 +11,7 @@ import {nextOrderNumber} from '../records/serials';
 import type {Workspace} from '../records/workspace';
 import {saveLeniently} from '../sync/writers/customers';
 import {convertQuote, withoutDeadLinks} from '../sync/writers/order-drafts';
-import {withRebuiltReferences} from './rebuilt-references';
+import {isRebuilt, withRebuiltReferences} from './rebuilt-references';
 
 /** Of what a device holds, the ids that the backup lacks or has an earlier version of. */
 export async function findWanted(
@@ -33,10 +33,8 @@ export async function findWanted(
   });
 }
 
-const mayOverwrite = (
-  sender: User,
-  {assignedRepId = sender.id}: Customer,
-): boolean => isManager(sender) || assignedRepId === sender.id;
+const mayOverwrite = (sender: User, stored: Customer): boolean =>
+  isManager(sender) || stored.assignedRepId === sender.id || isRebuilt(stored);
 
 /** What a rep sends back is theirs. What a manager does keeps its rep, if the backup has them. */
 const holderOf = async (
@@ -134,7 +132,9 @@ export async function recover<E extends RecoveredEntity>(
   await preload(workspace, entity, records);
   for (const record of records) {
     if (wanted.delete(record.id)) {
-      await RECOVER[entity](workspace, sender, record);
+      const {now} = workspace;
+      const updatedAt = record.updatedAt > now ? now : record.updatedAt;
+      await RECOVER[entity](workspace, sender, {...record, updatedAt});
     }
   }
 }

@@ -3,6 +3,7 @@ import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {createScratchDatabase} from '../../dev/databases';
 import {injectedFetch} from '../../dev/stand-ins/injected-fetch';
+import {MailCatcher} from '../../dev/stand-ins/mail-catcher';
 import {ApiClient} from '../../dev/testing/api-client';
 import {
   aContact,
@@ -12,13 +13,16 @@ import {
   put,
 } from '../../dev/testing/builders';
 import {startPostgresServer} from '../../dev/testing/postgres-server';
+import {aCatalogOf, aShare} from '../../dev/testing/shared-links';
 import {addSmallCompany} from '../../dev/testing/small-company';
 import {Tablet} from '../../dev/testing/tablet';
 import {submitDraft} from '../../src/features/orders/orders.thunks';
 import {selectAll} from '../../src/features/records/records.selectors';
 import {saveRecord} from '../../src/features/records/records.thunks';
 import {buildServer} from '../app';
+import {deliverDueMail} from '../mail/deliver-mail';
 import {openServices} from '../services';
+import {push} from '../sync/push.service';
 
 const manual = readFileSync('docs/running.md', 'utf8');
 const [BACKUP, RESTORE, AFTER_SNAPSHOT] = [
@@ -38,6 +42,12 @@ async function takeOver(settings) {
   const http = await buildServer(services, {level: 'error'});
   cleanUp.push(services.close, () => http.close());
   current = injectedFetch(http);
+  return services;
+}
+
+function restoreInPlace(overrides) {
+  run(AFTER_SNAPSHOT, first.services.settings);
+  return takeOver({...first.services.settings, ...overrides});
 }
 
 beforeEach(async () => {
@@ -134,11 +144,51 @@ test('a restart is no restore, and without one no order gets in unpriced', async
   await takeOver(first.services.settings);
   expect([await epoch(), (await sendBack()).status]).toEqual([before, 409]);
 
-  run(AFTER_SNAPSHOT, first.services.settings);
-  await takeOver(first.services.settings);
+  await restoreInPlace();
   expect(await epoch()).not.toBe(before);
   await sendBack();
   expect((await manager.pull()).changes.orders).toMatchObject([
     {status: 'submitted', recovered: true},
+  ]);
+});
+
+test('a restore gives a rep no customer that is not theirs, and no date in the future', async () => {
+  const {rep, otherRep, customer} = company;
+  const houseAccount = aCustomer();
+  await manager.store([put('customers', houseAccount)]);
+  await restoreInPlace();
+  const records = [customer, houseAccount].map(record => ({
+    ...record,
+    updatedAt: '2999-01-01T00:00:00.000Z',
+  }));
+  await otherRep.call('POST', '/sync/recover', {entity: 'customers', records});
+  expect((await otherRep.pull()).changes.customers).toEqual([]);
+
+  await rep.call('POST', '/sync/recover', {entity: 'customers', records});
+  const edit = {...customer, updatedAt: first.clock.now().toISOString()};
+  expect(await manager.push(put('customers', edit))).toMatchObject([
+    {status: 'accepted'},
+  ]);
+});
+
+test('mail that was waiting in the backup does not go again, and its sender is told', async () => {
+  const {rep, contact, teapot} = company;
+  const catcher = await MailCatcher.start();
+  cleanUp.push(() => catcher.stop());
+  const catalog = aCatalogOf([teapot]);
+  await first.http.close();
+  await push(first.services, manager.user, [
+    put('catalogs', catalog),
+    put(
+      'shares',
+      aShare(contact, {catalogId: catalog.id, emailTo: contact.email}),
+    ),
+  ]);
+
+  const services = await restoreInPlace({SMTP_URL: catcher.url});
+  await deliverDueMail(services, first.http.log);
+  expect(catcher.mails).toEqual([]);
+  expect((await rep.pull()).changes.shares).toMatchObject([
+    {mailStatus: 'failed', mailFailure: expect.stringContaining('restored')},
   ]);
 });
