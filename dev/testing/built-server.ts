@@ -40,6 +40,11 @@ export class BuiltServer implements Endpoint {
     });
   }
 
+  /** A second server on the same database and media folder, not yet started. */
+  twin(): BuiltServer {
+    return new BuiltServer(this.database, {...this.env, PORT: '0'});
+  }
+
   get pid(): number | undefined {
     return this.process?.pid;
   }
@@ -67,10 +72,12 @@ export class BuiltServer implements Endpoint {
     this.env.PORT = new URL(this.url).port;
   }
 
-  async stop(signal: NodeJS.Signals = 'SIGKILL'): Promise<void> {
+  /** Resolves to the exit status, if the process ended by itself. */
+  async stop(signal: NodeJS.Signals = 'SIGKILL'): Promise<number | undefined> {
     if (this.process?.kill(signal)) {
       await once(this.process, 'exit');
     }
+    return this.process?.exitCode ?? undefined;
   }
 
   /** As `npm run create-manager` does. */
