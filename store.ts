@@ -56,6 +56,7 @@ import {MediaLibrary} from './src/sync/media/media-library';
 import {Outbox} from './src/sync/outbox/outbox';
 import {checkFormat} from './src/sync/storage/format';
 import {asStorageError, guardStorage} from './src/sync/storage/guarded-storage';
+import {withLongValues} from './src/sync/storage/long-values';
 import {SmallState} from './src/sync/storage/small-state';
 
 export interface RootState {
@@ -150,10 +151,13 @@ const createStore = (reducer: Reducer<RootState>, runtime: Runtime): AppStore =>
 export async function openStore(device: CoreDevice): Promise<OpenStore> {
   let isClosed = false;
   const guard = (storage: KeyValueStorage): KeyValueStorage =>
-    guardStorage(storage, () => isClosed);
-  const forDevice = await SmallState.open(
-    guard(device.openStorage('linefolio')),
-  );
+    withLongValues(
+      guardStorage(storage, () => isClosed),
+      () => device.newId(),
+    );
+  const common = guard(device.openStorage('linefolio'));
+  const stampCommonFormat = await checkFormat(common);
+  const forDevice = await SmallState.open(common);
   const session = await forDevice.peek<SessionState>('session');
   const account = accountName(session);
   const media = new MediaLibrary(device, account);
@@ -170,7 +174,7 @@ export async function openStore(device: CoreDevice): Promise<OpenStore> {
     StoredBook.open(storage),
     device.secureStore.get(account).catch(asStorageError),
   ]);
-  await stampFormat();
+  await Promise.all([stampCommonFormat(), stampFormat()]);
 
   const http = new Http(device.fetch, session?.serverUrl ?? '', token);
   const runtime = {device, http, outbox, book, media, syncTurn: new Mutex()};

@@ -38,7 +38,6 @@ export const catalogSchema = syncedRecordSchema.extend({
   pages: z
     .array(catalogPageSchema)
     .max(LIMITS.catalogPages)
-    // A catalog is stored as one value, and Android cannot read one of 2 MB.
     .refine(pages => countHotspots(pages) <= LIMITS.hotspotsPerCatalog, {
       error: `Expected at most ${LIMITS.hotspotsPerCatalog} hotspots in all`,
     })
