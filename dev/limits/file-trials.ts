@@ -37,17 +37,31 @@ const csvOf = (
 const paddedTo = (bytes: number, file: Uint8Array): Buffer =>
   Buffer.concat([file, Buffer.alloc(bytes - file.length, ' ')]);
 
+const SHEET = 'xl/worksheets/sheet1.xml';
+const ROW_BYTES = 1280;
+
+/** Products in twenty columns, as many as fit. */
 async function workbookUnpackingTo(bytes: number): Promise<Uint8Array> {
-  const rows = [
-    ['sku', 'stock'],
-    ['TEA-1', 5],
-  ];
-  const parts = unzipSync(await writeExcelFile(rows).toBuffer());
-  const others = Buffer.concat(Object.values(parts)).length;
-  const name = 'xl/worksheets/sheet1.xml';
-  const sheet = parts[name] ?? new Uint8Array();
-  const padded = paddedTo(bytes - others + sheet.length, sheet);
-  return zipSync({...parts, [name]: padded}, {level: 1});
+  const parts = unzipSync(
+    await writeExcelFile([['sku', 'name', 'price']]).toBuffer(),
+  );
+  const room = bytes - Buffer.concat(Object.values(parts)).length;
+  const rows = Buffer.alloc(room, ' ');
+  times(room / ROW_BYTES, at => {
+    const cells = [...'ABCDEFGHIJKLMNOPQRST'].map(
+      column =>
+        `<c r="${column}${at + 2}" t="inlineStr"><is><t>${at + 1}</t></is></c>`,
+    );
+    rows.write(`<row r="${at + 2}">${cells.join('')}</row>`, at * ROW_BYTES);
+  });
+  const sheet = Buffer.from(parts[SHEET] ?? []);
+  const end = sheet.indexOf('</sheetData>');
+  parts[SHEET] = Buffer.concat([
+    sheet.subarray(0, end),
+    rows,
+    sheet.subarray(end),
+  ]);
+  return zipSync(parts, {level: 1});
 }
 
 export const FILE_TRIALS: Trial[] = [
@@ -123,6 +137,17 @@ export const FILE_TRIALS: Trial[] = [
     prepare: importing('products', size =>
       csvOf('sku,name,price', size, at => `R-${at},Vase ${at},5`),
     ),
+  },
+  {
+    limit: 'cells',
+    unit: 'cells in a spreadsheet',
+    isHeavy: true,
+    prepare: importing('products', size => {
+      const headings = ['sku', 'name', 'price', ...times(197, at => `x${at}`)];
+      return csvOf(headings.join(), Math.ceil(size / headings.length) - 1, at =>
+        headings.map((_, column) => at + column + 1).join(),
+      );
+    }),
   },
   {
     limit: 'bytes',
