@@ -118,16 +118,27 @@ export function Gallery({product, heightInScroll}: GalleryProps): ReactElement {
           isInScroll={height !== undefined}
           takesFocus={isFullScreen}
         />
-        <View style={[styles.corner, {backgroundColor: colors.scrim}]}>
-          <IconButton
-            label={t(isFullScreen ? 'common.close' : 'media.fullScreen')}
-            icon={isFullScreen ? 'close' : 'arrow-expand'}
-            kind="onFill"
-            onPress={() => setFullScreen(!isFullScreen)}
-          />
-        </View>
+        {isFullScreen && (
+          <View style={[styles.corner, {backgroundColor: colors.scrim}]}>
+            <IconButton
+              label={t('common.close')}
+              icon="close"
+              kind="onFill"
+              onPress={() => setFullScreen(false)}
+            />
+          </View>
+        )}
       </Stage>
-      {count > 1 && <GalleryStrip {...place} imageUrls={imageUrls} />}
+      <View className="flex-row items-center justify-center gap-2">
+        {count > 1 && <GalleryStrip {...place} imageUrls={imageUrls} />}
+        {!isFullScreen && (
+          <IconButton
+            label={t('media.fullScreen')}
+            icon="arrow-expand"
+            onPress={() => setFullScreen(true)}
+          />
+        )}
+      </View>
     </View>
   );
   return isFullScreen && isFocused ? (

@@ -62,8 +62,8 @@ export function GalleryStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: {flexGrow: 0, flexShrink: 0},
-  tiles: {flexGrow: 1, justifyContent: 'center', gap: GAP},
+  strip: {flexGrow: 0},
+  tiles: {gap: GAP},
   ring: {
     padding: RING,
     borderWidth: RING,
