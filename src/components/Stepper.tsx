@@ -103,6 +103,7 @@ export function Stepper({
         inputMode="numeric"
         enterKeyHint="done"
         selectTextOnFocus
+        maxFontSizeMultiplier={1.1}
         onChangeText={type}
         onFocus={() => setFocus(true)}
         onBlur={() => {

@@ -1,9 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useMemo} from 'react';
 import {useDevice} from '../../../context/device.context';
 import {ScanContext, type ScanTaker} from '../../../context/scan.context';
 import {selectFindProduct} from '../../../features/orders/scanning';
-import {useAppSelector} from '../../../hooks/useStore';
+import {useAppStore} from '../../../hooks/useStore';
+
+const INDEX_AFTER_MS = 300;
 
 interface HandheldScansProps {
   onCode: (code: string) => void;
@@ -17,10 +19,19 @@ export function HandheldScans({
 }: HandheldScansProps): ReactElement {
   const {Handheld} = useDevice().scanning;
   const isOnTop = useIsFocused();
-  const find = useAppSelector(selectFindProduct);
+  const store = useAppStore();
+  // Indexing the codes should delay neither the screen nor the first scan.
+  useEffect(() => {
+    const index = (): unknown => selectFindProduct(store.getState());
+    const timer = setTimeout(index, INDEX_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [store]);
   const taker = useMemo(
-    (): ScanTaker => ({isKnown: code => Boolean(find(code)), take: onCode}),
-    [find, onCode],
+    (): ScanTaker => ({
+      isKnown: code => Boolean(selectFindProduct(store.getState())(code)),
+      take: onCode,
+    }),
+    [store, onCode],
   );
   return (
     <ScanContext value={taker}>
