@@ -5,9 +5,12 @@ import sharp from 'sharp';
 import {runCommand} from '../server/startup';
 import {LOGO} from '../src/assets/logo';
 
+const ANDROID = 'android/app/src/main/res/drawable';
+const IOS = 'ios/Linefolio/Images.xcassets';
+
 interface Look {
-  /** The ground's corner radius as a share of the side. Left out, there is no ground. */
-  rounding?: number;
+  /** The ground's corner radius as a share of the side. */
+  rounding: number;
   /** How much of the side the logo's square takes. */
   scale?: number;
 }
@@ -18,9 +21,7 @@ function logoSvg({rounding, scale = 1}: Look): string {
   const paths = shapes.map(({fill, d}) => `<path fill="${fill}" d="${d}"/>`);
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${size} ${size}">`,
-    rounding === undefined
-      ? ''
-      : `<rect width="${size}" height="${size}" rx="${size * rounding}" fill="${ground}"/>`,
+    `<rect width="${size}" height="${size}" rx="${size * rounding}" fill="${ground}"/>`,
     `<g transform="translate(${margin} ${margin}) scale(${scale})">${paths.join('')}</g></svg>\n`,
   ].join('');
 }
@@ -32,9 +33,29 @@ async function draw(file: string, side: number, look: Look): Promise<void> {
   await (look.rounding === 0 ? picture.removeAlpha() : picture).toFile(file);
 }
 
-const ANDROID_DENSITIES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
-const ANDROID = 'android/app/src/main/res';
-const IOS = 'ios/Linefolio/Images.xcassets';
+/** An Android vector drawable, `side` points wide, with the logo's square at `scale` in its middle. */
+async function drawVector(
+  name: string,
+  side: number,
+  scale: number,
+  shapes: readonly {fill: string; d: string}[],
+): Promise<void> {
+  const {size} = LOGO;
+  const lines = [
+    '<!-- Drawn by dev/draw-icons.ts -->',
+    '<vector xmlns:android="http://schemas.android.com/apk/res/android"',
+    `  android:width="${side}dp" android:height="${side}dp"`,
+    `  android:viewportWidth="${size}" android:viewportHeight="${size}">`,
+    `  <group android:pivotX="${size / 2}" android:pivotY="${size / 2}" android:scaleX="${scale}" android:scaleY="${scale}">`,
+    ...shapes.map(
+      ({fill, d}) =>
+        `    <path android:fillColor="${fill}" android:fillType="evenOdd" android:pathData="${d}" />`,
+    ),
+    '  </group>',
+    '</vector>\n',
+  ];
+  await writeFile(`${ANDROID}/${name}.xml`, lines.join('\n'));
+}
 
 runCommand(async () => {
   await draw('web/public/icon-192.png', 192, {rounding: 0, scale: 0.9});
@@ -42,19 +63,10 @@ runCommand(async () => {
   await writeFile('web/public/icon.svg', logoSvg({rounding: 0.25}));
   await draw(`${IOS}/AppIcon.appiconset/icon.png`, 1024, {rounding: 0});
   await draw(`${IOS}/LaunchLogo.imageset/logo.png`, 288, {rounding: 0.25});
-  for (const [name, density] of Object.entries(ANDROID_DENSITIES)) {
-    await draw(`${ANDROID}/mipmap-${name}/ic_launcher.png`, 48 * density, {
-      rounding: 0.25,
-    });
-    await draw(
-      `${ANDROID}/mipmap-${name}/ic_launcher_foreground.png`,
-      108 * density,
-      {scale: 0.66},
-    );
-    await draw(
-      `${ANDROID}/drawable-${name}/splashscreen_logo.png`,
-      96 * density,
-      {rounding: 0.25},
-    );
-  }
+
+  // In one path, the order's lines become holes in their page.
+  const stencil = [{fill: '#FFFFFF', d: LOGO.shapes.map(it => it.d).join('')}];
+  await drawVector('ic_launcher_foreground', 108, 0.66, LOGO.shapes);
+  await drawVector('ic_launcher_monochrome', 108, 0.66, stencil);
+  await drawVector('ic_notification', 24, 1.4, stencil);
 });

@@ -1,4 +1,4 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="page">#0F172A</color>
+  <color name="primary">#5B5EE9</color>
 </resources>
