@@ -1,8 +1,17 @@
 import notifee, {AuthorizationStatus} from '@notifee/react-native';
+import escapeHtml from 'escape-html';
+import {Platform} from 'react-native';
 import {i18n} from '../../locales';
 import type {Notifications} from '../device';
 
 let hasAsked = false;
+
+/** On Android Notifee reads its texts as HTML. */
+const literal = (text: string): string =>
+  Platform.OS === 'android' ? escapeHtml(text) : text;
+
+// A tap only opens the app, but Notifee warns at each one unless it has a handler.
+notifee.onBackgroundEvent(async () => {});
 
 export const notifications: Notifications = {
   async askPermission() {
@@ -22,9 +31,13 @@ export const notifications: Notifications = {
       name: i18n.t('sync.notificationChannel'),
     });
     await notifee.displayNotification({
-      title,
-      body,
-      android: {channelId, pressAction: {id: 'default'}},
+      title: literal(title),
+      body: literal(body),
+      android: {
+        channelId,
+        smallIcon: 'ic_notification',
+        pressAction: {id: 'default'},
+      },
     });
   },
 };

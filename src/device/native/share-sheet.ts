@@ -35,6 +35,8 @@ export const shareSheet: ShareSheet = {
       await writeFile(path, fromByteArray(bytes), 'base64');
       urls.push(`file://${encodeURI(path)}`);
     }
-    await Share.open({urls, type: files[0]?.type, failOnCancel: false});
+    // For a list, even of one, Android offers fewer apps and no Print.
+    const shared = urls.length === 1 ? {url: urls[0]} : {urls};
+    await Share.open({...shared, type: files[0]?.type, failOnCancel: false});
   },
 };

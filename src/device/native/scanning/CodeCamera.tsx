@@ -5,23 +5,8 @@ import {
   type CameraDevice,
   VisionCamera,
 } from 'react-native-vision-camera';
-import {
-  type Barcode,
-  type TargetBarcodeFormat,
-  useBarcodeScannerOutput,
-} from 'react-native-vision-camera-barcode-scanner';
 import type {CameraFault, CodeCameraProps} from '../../scanning';
-
-// Another array would make another output, and restart the camera.
-const FORMATS: TargetBarcodeFormat[] = ['ean-13', 'upc-a', 'code-128'];
-
-const areaOf = ({boundingBox: box}: Barcode): number =>
-  Math.abs((box.right - box.left) * (box.bottom - box.top));
-
-const nearestFirst = (barcodes: readonly Barcode[]): string[] =>
-  [...barcodes]
-    .sort((a, b) => areaOf(b) - areaOf(a))
-    .flatMap(barcode => barcode.rawValue ?? []);
+import {useCodeOutput} from './code-output';
 
 async function findCamera(): Promise<CameraDevice | CameraFault> {
   const status = VisionCamera.cameraPermissionStatus;
@@ -44,12 +29,7 @@ export function CodeCamera({
 }: CodeCameraProps): ReactElement | null {
   const [device, setDevice] = useState<CameraDevice>();
   const [isInFront, setInFront] = useState(true);
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: FORMATS,
-    onBarcodeScanned: barcodes => onFrame(nearestFirst(barcodes)),
-    // This is about one frame, and the next may well be read.
-    onError: () => onFrame([]),
-  });
+  const output = useCodeOutput(onFrame);
   const start = useEffectEvent((found: CameraDevice | CameraFault) =>
     typeof found === 'string' ? onFault(found) : setDevice(found),
   );

@@ -1,15 +1,12 @@
+import '../../../../dev/testing/native-modules';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {AppState, TextInput, Vibration} from 'react-native';
+import {AppState, Platform, TextInput, Vibration} from 'react-native';
 import {Camera, VisionCamera} from 'react-native-vision-camera';
 import {scanning} from '.';
+import {createViewfinder} from '../../../../rules/scanning';
 
-jest.mock('react-native-vision-camera', () => ({
-  Camera: () => null,
-  VisionCamera: {},
-}));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: options => options,
-}));
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 describe('the camera', () => {
   const back = {id: 'back'};
@@ -30,17 +27,55 @@ describe('the camera', () => {
   }
   const camera = () => screen.UNSAFE_getByType(Camera).props;
 
+  /** Each code with the length of its side. */
+  function show(...codes) {
+    const [output] = camera().outputs;
+    if (Platform.OS === 'ios') {
+      output.onObjectsScanned(
+        codes.map(([value, side]) => ({
+          value,
+          boundingBox: {width: side, height: side},
+        })),
+      );
+    } else {
+      output.onBarcodeScanned(
+        codes.map(([rawValue, side]) => ({
+          rawValue,
+          boundingBox: {left: 0, top: 0, right: side, bottom: side},
+        })),
+      );
+    }
+  }
+
   test('asks for permission, then reports each frame, the nearest code first', async () => {
     const {onFrame} = await open({status: 'not-determined', isGranted: true});
-    const [output] = camera().outputs;
-    const barcode = (rawValue, size) => ({
-      rawValue,
-      boundingBox: {left: 0, top: 0, right: size, bottom: size},
-    });
-    output.onBarcodeScanned([barcode('far', 9), barcode('near', 90)]);
-    output.onBarcodeScanned([barcode(undefined, 9)]);
-    expect(output.barcodeFormats).toEqual(['ean-13', 'upc-a', 'code-128']);
+    show(['far', 9], ['near', 90]);
+    show([undefined, 9]);
+    expect(camera().outputs[0]).toMatchObject(
+      Platform.select({
+        ios: {types: ['ean-13', 'code-128']},
+        android: {barcodeFormats: ['ean-13', 'upc-a', 'code-128']},
+      }),
+    );
     expect(onFrame.mock.calls).toEqual([[['near', 'far']], [[]]]);
+  });
+
+  test('counts a held code once, and again after it was taken away', async () => {
+    const {onFrame} = await open({status: 'authorized'});
+    const see = createViewfinder();
+    const scans = [];
+    onFrame.mockImplementation(codes => scans.push(see(codes, Date.now())));
+    for (const isHeld of [true, false, true]) {
+      for (let frame = 0; frame < 40; frame++) {
+        if (isHeld) {
+          show(['A1', 9]);
+        } else if (Platform.OS === 'android') {
+          show();
+        }
+        jest.advanceTimersByTime(50);
+      }
+    }
+    expect(scans.filter(Boolean)).toEqual(['A1', 'A1']);
   });
 
   test.each([
@@ -64,9 +99,6 @@ describe('the camera', () => {
 });
 
 describe('a handheld scanner', () => {
-  beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
-
   test('gives each code once, also when Enter comes twice', () => {
     const onCode = jest.fn();
     render(<scanning.Handheld onCode={onCode} />);
