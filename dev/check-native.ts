@@ -1,41 +1,17 @@
-// Bundles both native apps with Metro and compiles each with Hermes. It needs no SDK.
-import {execFileSync} from 'node:child_process';
-import {mkdirSync, statSync} from 'node:fs';
-import path from 'node:path';
+// Checks all that can be checked of the native apps with no SDK.
+import {runCommand} from '../server/startup';
+import {checkBundle, checkOtherBuilds, compile} from './native-checks/bundles';
+import {checkLinking} from './native-checks/linking';
+import {PLATFORMS} from './native-checks/run';
 
-const OUT = 'dist/native';
-const HERMES_FOLDERS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin',
-  win32: 'win64-bin',
-};
-const hermesc = path.join(
-  'node_modules/hermes-compiler/hermesc',
-  HERMES_FOLDERS[process.platform] ?? 'linux64-bin',
-  'hermesc',
-);
-
-function run(command: string, ...args: string[]): void {
-  execFileSync(command, args, {
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: {...process.env, NODE_ENV: 'production'},
-  });
-}
-
-mkdirSync(OUT, {recursive: true});
-for (const platform of ['ios', 'android']) {
-  const bundle = `${OUT}/${platform}.js`;
-  const bytecode = `${OUT}/${platform}.hbc`;
-  run(
-    'react-native',
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    '--minify=false',
-    '--entry-file=index.js',
-    `--bundle-output=${bundle}`,
-    `--sourcemap-output=${bundle}.map`,
-  );
-  run(hermesc, '-emit-binary', '-O', '-w', `-out=${bytecode}`, bundle);
-  const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);
-  console.log(`${platform}: bundled and compiled, ${megabytes} MB of bytecode`);
-}
+runCommand(async () => {
+  await checkOtherBuilds();
+  // In turn, since NativeWind empties both platforms' styles whenever Metro starts.
+  for (const platform of PLATFORMS) {
+    const libraries = await checkLinking(platform);
+    const megabytes = (await compile(await checkBundle(platform))) / 1e6;
+    console.log(
+      `${platform}: ${libraries} libraries linked, ${megabytes.toFixed(1)} MB of bytecode, nothing from dev/`,
+    );
+  }
+});
