@@ -1,3 +1,4 @@
+/* global afterEach, beforeEach, expect */
 import './native-modules';
 import {
   BaseNavigationContainer,

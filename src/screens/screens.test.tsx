@@ -1,5 +1,4 @@
 import {
-  hostViews,
   launch,
   navigation,
   PHONE,
