@@ -63,10 +63,15 @@ export async function launch(memory, window = TABLET) {
 export const navigation = () =>
   screen.UNSAFE_getByType(BaseNavigationContainer).props.ref.current;
 
+/** Without the screens that a link puts underneath, whose text would pass for the top one's. */
+function topOf({routes}) {
+  const {state, ...route} = routes.at(-1);
+  return {routes: [{...route, state: state && topOf(state)}]};
+}
+
 export async function visit(path) {
-  act(() =>
-    navigation().resetRoot(getStateFromPath(`/app/${path}`, linking.config)),
-  );
+  const state = getStateFromPath(`/app/${path}`, linking.config);
+  act(() => navigation().resetRoot(topOf(state)));
   await settle();
 }
 

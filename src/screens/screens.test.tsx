@@ -82,6 +82,17 @@ test.each([
   expect(SECTIONS.filter(({name}) => !tour[`admin/${name}`])).toEqual([]);
 });
 
+test('each form that has an address opens', async () => {
+  await launch((await stockedDevice('manager')).device);
+  const sections = SECTIONS.filter(
+    ({name}) => !['desk', 'inventory', 'catalogs'].includes(name),
+  );
+  for (const {name} of sections) {
+    await visit(`admin/${name}?chosenId=new`);
+    expect(`${name} shows ${shownText()}`).toContain('Save');
+  }
+});
+
 test('with no session, sign-in asks for the server', async () => {
   await launch(offlineDevice());
   expect(shownText()).toContain('Server address');

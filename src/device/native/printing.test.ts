@@ -10,7 +10,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     MainBundlePath: 'src/assets/fonts',
     readFile: jest.fn(readFile),
     readFileAssets: jest.fn((path, encoding) =>
-      readFile(`android/app/src/main/assets/${path}`, encoding),
+      readFile(`src/assets/${path}`, encoding),
     ),
   };
 });
