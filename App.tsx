@@ -51,7 +51,7 @@ function Providers({children}: {children: ReactNode}): ReactElement {
   return (
     <Themed appearance={appearance}>
       <OverlaysProvider>
-        <MenuProvider backHandler skipInstanceCheck>
+        <MenuProvider skipInstanceCheck>
           <CrashBoundary>{children}</CrashBoundary>
         </MenuProvider>
         <OverlayOutlet />

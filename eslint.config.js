@@ -1,5 +1,6 @@
 const {fixupConfigRules} = require('@eslint/compat');
 const reactNative = require('@react-native/eslint-config/flat');
+const hermes = require('./dev/hermes-lint');
 
 const TESTS = ['**/*.test.*', 'e2e/**'];
 
@@ -89,7 +90,9 @@ module.exports = [
           'Buffer',
           'process',
         ],
+        ...hermes.missingGlobals,
       ],
+      ...hermes.rules,
     },
   },
 ];

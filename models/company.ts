@@ -7,9 +7,21 @@ export const COMPANY_ID = '00000000-0000-4000-8000-000000000001';
 
 export const QUOTE_PREFIX = 'Q-';
 
-function isTimeZone(timeZone: string): boolean {
+const FORMER_ZONE_NAMES = new Map([
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['America/Nuuk', 'America/Godthab'],
+]);
+
+/** Some tablets know a renamed zone only by its former name, which every engine takes. */
+export const portableZone = (name: string): string =>
+  FORMER_ZONE_NAMES.get(name) ?? name;
+
+function isTimeZone(name: string): boolean {
   try {
-    return Boolean(new Intl.DateTimeFormat('en', {timeZone}));
+    return Boolean(
+      new Intl.DateTimeFormat('en', {timeZone: portableZone(name)}),
+    );
   } catch {
     return false;
   }

@@ -1,3 +1,5 @@
+import {portableZone} from '../models/company';
+
 export const DAY_MS = 86_400_000;
 
 // Making a formatter takes far longer than using one.
@@ -8,7 +10,7 @@ export function dayIn(timeZone: string, moment: Date): string {
   const formatter =
     formatters.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: portableZone(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {type CSSAnimationProperties} from 'react-native-reanimated';
 import {useTheme} from '../context/theme.context';
+import {useBackButton} from '../hooks/useBackButton';
 import {RADII} from '../utils/theme';
 import type {Action} from './Button';
 import {Icon} from './Icon';
@@ -31,6 +32,7 @@ export function ActionButton({
 }: ActionButtonProps): ReactElement {
   const {colors} = useTheme();
   const [isOpen, setOpen] = useState(false);
+  useBackButton(isOpen, setOpen);
   const only = actions.length === 1 ? actions[0] : undefined;
   const paint = {backgroundColor: colors.primaryFill, boxShadow: colors.shadow};
   return (

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Menu, MenuOptions, MenuTrigger} from 'react-native-popup-menu';
 import {useTheme} from '../context/theme.context';
+import {useBackButton} from '../hooks/useBackButton';
 import {RADII} from '../utils/theme';
 import {type Action, type ButtonKind, IconButton} from './Button';
 import {Icon} from './Icon';
@@ -20,6 +21,7 @@ export function OverflowMenu(props: {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const [isOpen, setOpen] = useState(false);
+  useBackButton(isOpen, setOpen);
   const paint = {
     backgroundColor: colors.card,
     borderColor: colors.border,

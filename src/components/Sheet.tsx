@@ -2,7 +2,6 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -15,7 +14,7 @@ import {useLayout} from '../hooks/useLayout';
 import {RADII} from '../utils/theme';
 import {IconButton} from './Button';
 import {Card, Divider} from './Card';
-import {ANY_ORIENTATION} from './overlays/Dialog';
+import {Layer} from './overlays/Layer';
 import {OverlayOutlet} from './overlays/OverlayOutlet';
 import {Text} from './Text';
 
@@ -45,13 +44,7 @@ export function Sheet({
     ? styles.centred
     : [styles.docked, {paddingBottom: bottom}];
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={[...ANY_ORIENTATION]}
-      aria-label={title}
-      onRequestClose={onClose}>
+    <Layer label={title} onClose={onClose}>
       <GestureHandlerRootView
         style={[styles.fill, {backgroundColor: colors.scrim}]}>
         <Pressable
@@ -109,7 +102,7 @@ export function Sheet({
         </KeyboardAvoidingView>
         <OverlayOutlet />
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -94,6 +94,7 @@ export function DrawerMenu({
   return (
     <ScrollView
       aria-hidden={isClosed}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingBottom: bottom}}>
       <DrawerHead />
       <View className="gap-1 p-3" style={{marginLeft: left}}>

@@ -90,8 +90,13 @@ export class Http {
             : (body as BodyInit),
         signal: attempt.signal,
       });
-      await this.check(response);
-      return await read(response);
+      // On Android, Expo's `fetch` never settles the reading of a reply that broke off.
+      return await new Promise<Reply>((resolve, reject) => {
+        attempt.signal.addEventListener('abort', reject);
+        this.check(response)
+          .then(() => read(response))
+          .then(resolve, reject);
+      });
     } catch (cause) {
       throw cause instanceof ServerError
         ? cause

@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/theme.context';
 import {Card} from '../Card';
 import {Text} from '../Text';
+import {Layer} from './Layer';
 
 export const ANY_ORIENTATION = [
   'portrait',
@@ -27,14 +28,9 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const {colors} = useTheme();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={[...ANY_ORIENTATION]}
-      aria-label={title}
-      onRequestClose={onCancel}>
+    <Layer label={title} onClose={onCancel}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={{backgroundColor: colors.scrim}}
         contentContainerStyle={styles.scrim}>
         <Card isLarge style={styles.dialog}>
@@ -45,7 +41,7 @@ export function Dialog({
           <View className="flex-row flex-wrap gap-2 pt-3">{children}</View>
         </Card>
       </ScrollView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,14 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  StatusBar,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useTheme} from '../../context/theme.context';
 import {Page} from '../Page';
+import {KeyboardRoom} from './KeyboardRoom';
 
 interface BareScreenProps {
   /** Drawn behind the content, from edge to edge. */
@@ -28,16 +23,13 @@ export function BareScreen({
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       {backdrop}
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={Platform.OS === 'android'}
-        style={styles.fill}>
+      <KeyboardRoom style={styles.fill}>
         <SafeAreaView style={styles.fill}>
           <Page maxWidth={480} contentContainerStyle={styles.centred}>
             {children}
           </Page>
         </SafeAreaView>
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </View>
   );
 }

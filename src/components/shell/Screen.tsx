@@ -2,7 +2,7 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {DrawerActions, useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../context/theme.context';
 import {syncRequested} from '../../features/sync/sync.slice';
@@ -11,6 +11,7 @@ import {useAppDispatch} from '../../hooks/useStore';
 import {IconButton} from '../Button';
 import {type MenuAction, OverflowMenu} from '../OverflowMenu';
 import {Text} from '../Text';
+import {KeyboardRoom} from './KeyboardRoom';
 import {SyncBadge} from './SyncBadge';
 
 interface ScreenProps {
@@ -86,11 +87,7 @@ export function Screen({children, ...header}: ScreenProps): ReactElement {
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const sides = {paddingLeft: left, paddingRight: right};
   return (
-    // On iOS each scrolling view makes its own room for the keyboard.
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={Platform.OS === 'android'}
-      style={[styles.fill, {backgroundColor: colors.page}]}>
+    <KeyboardRoom style={[styles.fill, {backgroundColor: colors.page}]}>
       <View
         style={[sides, {paddingTop: top, backgroundColor: colors.primaryFill}]}>
         <Header {...header} />
@@ -99,7 +96,7 @@ export function Screen({children, ...header}: ScreenProps): ReactElement {
         style={[styles.fill, sides, !isAboveTabs && {paddingBottom: bottom}]}>
         <View style={styles.fill}>{children}</View>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }
 
