@@ -18,7 +18,6 @@ export const settings = {
   sync: 'Sync',
   lastSync: 'Last sync',
   queue: 'Pending changes',
-  offline: 'Offline',
   ready: 'Ready for offline',
   readyDetail: 'The app and your data are on this device.',
   gaps: {
@@ -46,7 +45,7 @@ export const settings = {
   unsyncedTitle_one: '{{count}} change is not synced',
   unsyncedTitle_other: '{{count, number}} changes are not synced',
   unsyncedMessage:
-    'If you keep them, they stay on this device, hidden from other users, and are sent when you sign in here again.',
+    'What you keep stays on this device, hidden from other users, and is sent when you sign in here again.',
   signOutOffline:
     'You are offline. You will need a connection to sign in again.',
   keepAndSignOut: 'Keep and sign out',

@@ -28,6 +28,7 @@ export const map = {
   },
   unpinned: '{{count, number}} not on the map',
   empty: 'Customers with an address appear here',
+  loading: 'Loading the map…',
   failedTitle: 'The map could not be loaded',
   failedMessage:
     'Connect, and open the app again. From then on the map works offline.',

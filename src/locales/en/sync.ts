@@ -33,7 +33,6 @@ export const sync = {
   progress: '{{done, number}} of {{total, number}}',
   now: 'Sync now',
   never: 'Never',
-  lastSynced: 'Last synced {{when}}',
   badge: 'Sync: {{waiting, number}} waiting, {{refused, number}} refused',
   summary: '{{waiting, number}} waiting, {{refused, number}} refused',
   offlineTitle: 'You are offline',

@@ -31,6 +31,13 @@ export function ConsoleScreen({
       ? navigation.setParams({section: name, chosenId})
       : navigation.push('Console', {section: name, chosenId});
 
+  // After a link, a reload or turning the tablet, no menu lies under the section.
+  const isFirst = navigation.getState().routes[0]?.key === route.key;
+  const goUp = (): void =>
+    navigation.setParams(
+      route.params?.chosenId ? {chosenId: undefined} : {section: undefined},
+    );
+
   const content = section ? (
     <>
       <NextStep section={section.name} />
@@ -46,7 +53,8 @@ export function ConsoleScreen({
     <Screen
       title={t(
         section && !isWide ? `admin.${section.name}.title` : 'admin.title',
-      )}>
+      )}
+      onBack={section && !isWide && isFirst ? goUp : undefined}>
       {/* The content keeps its place in the tree, so turning a tablet closes no form. */}
       <Panes
         fixed="start"

@@ -15,6 +15,7 @@ import {
   searchCustomers,
   selectCustomersByName,
 } from '../../features/customers/customers.selectors';
+import {selectIsManager} from '../../features/session/session.selectors';
 import {selectVisits} from '../../features/trip/trip.selectors';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector, useRecord} from '../../hooks/useStore';
@@ -29,6 +30,7 @@ export function CustomerListScreen({
 }: NativeStackScreenProps<CustomerRoutes, 'CustomerList'>): ReactElement {
   const {t} = useTranslation();
   const {isWide} = useLayout();
+  const isManager = useAppSelector(selectIsManager);
   const customers = useAppSelector(selectCustomersByName);
   const chosen = useRecord('customers', route.params?.chosenId);
   const stopCount = useAppSelector(state => selectVisits(state).length);
@@ -89,12 +91,21 @@ export function CustomerListScreen({
       <EmptyState
         icon="storefront-outline"
         title={t('customers.emptyTitle')}
-        message={t('customers.emptyMessage')}
+        message={t(
+          isManager ? 'customers.emptyForManager' : 'customers.emptyMessage',
+        )}
       />
     );
 
   return (
-    <Screen title={t('customers.title')} isTop>
+    <Screen
+      title={t('customers.title')}
+      isTop
+      onBack={
+        chosen && !view && !isWide
+          ? () => navigation.setParams({chosenId: undefined})
+          : undefined
+      }>
       {view ? (
         <TripPlanner
           search={search}
@@ -119,7 +130,7 @@ export function CustomerListScreen({
             renderRow={customer => (
               <CustomerCard
                 customer={customer}
-                isChosen={isWide && customer === chosen}
+                isChosen={customer === chosen}
                 onPress={open}
               />
             )}

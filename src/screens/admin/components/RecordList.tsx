@@ -65,7 +65,7 @@ export function RecordList<Item extends {id: string}>(
   if (props.items.length === 0) {
     return (
       <View className="flex-1 justify-center">
-        <View>
+        <View className="-mb-3">
           <EmptyState {...props.empty} />
         </View>
         <View className="flex-row flex-wrap justify-center gap-3 px-4">

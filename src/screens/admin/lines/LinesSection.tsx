@@ -38,7 +38,7 @@ function useColumns(): RecordColumn<ProductLine>[] {
         cell: ({minOrderAmount}) =>
           minOrderAmount ? money(minOrderAmount) : NO_VALUE,
         sortKey: line => toUnits(line.minOrderAmount ?? ZERO),
-        flex: 1.8,
+        width: 124,
         isFigure: true,
       },
       {
@@ -46,7 +46,7 @@ function useColumns(): RecordColumn<ProductLine>[] {
         cell: ({minOrderQty}) =>
           minOrderQty ? formatNumber(minOrderQty) : NO_VALUE,
         sortKey: line => line.minOrderQty ?? 0,
-        flex: 1.5,
+        width: 92,
         isFigure: true,
       },
     ];

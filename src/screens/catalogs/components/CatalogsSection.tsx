@@ -32,7 +32,7 @@ export function CatalogsSection(): ReactElement {
         renderAside={({active}) =>
           !active && <Badge label={t('common.inactive')} />
         }
-        emptyAction={add}
+        emptyAction={{...add, icon: 'plus'}}
       />
       {catalogs.length > 0 && <ActionButton actions={[add]} />}
       {isAdding && (

@@ -9,6 +9,7 @@ import {PageStrip, type PageStripProps} from './PageStrip';
 
 function PageTurner({pages, open, onChoose}: PageStripProps): ReactElement {
   const {t} = useTranslation();
+  const {isCompact} = useLayout();
   const [first, last = first] = open;
   const numbers = {first: first + 1, last: last + 1, count: pages.length};
   return (
@@ -23,7 +24,7 @@ function PageTurner({pages, open, onChoose}: PageStripProps): ReactElement {
         variant="smallBold"
         aria-live="polite"
         maxFontSizeMultiplier={1.1}
-        style={styles.numbers}>
+        style={[styles.numbers, !isCompact && styles.roomy]}>
         {t(last > first ? 'catalogs.spreadOf' : 'catalogs.pageOf', numbers)}
       </Text>
       <IconButton
@@ -50,7 +51,7 @@ export function PageBar({
         {backgroundColor: colors.card, borderColor: colors.divider},
       ]}>
       {isCompact && <PageStrip {...strip} />}
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center gap-1 pr-2.5">
         <PageTurner {...strip} />
         <View className="flex-1">{!isCompact && <PageStrip {...strip} />}</View>
         {children}
@@ -61,5 +62,6 @@ export function PageBar({
 
 const styles = StyleSheet.create({
   bar: {gap: 4, padding: 6, borderTopWidth: 1},
-  numbers: {minWidth: 76, textAlign: 'center', fontVariant: ['tabular-nums']},
+  numbers: {textAlign: 'center', fontVariant: ['tabular-nums']},
+  roomy: {minWidth: 76},
 });

@@ -55,10 +55,10 @@ export function CustomerPane({customer}: {customer: Customer}): ReactElement {
               variant="title"
               role="heading"
               aria-level={2}
-              numberOfLines={2}>
+              numberOfLines={3}>
               {customer.name}
             </Text>
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" numberOfLines={2}>
               {describeCustomer(customer).detail}
             </Text>
           </View>

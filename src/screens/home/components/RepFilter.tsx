@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {User} from '../../../../models/user';
 import {createSearch, sortByText} from '../../../../rules/search';
 import {Button} from '../../../components/Button';
@@ -35,7 +36,7 @@ export function RepFilter({repId, onChange}: RepFilterProps): ReactElement {
     />
   );
   return (
-    <>
+    <View className="items-center">
       <Chip
         label={rep?.name ?? t('home.wholeCompany')}
         icon={rep ? 'account' : 'account-group-outline'}
@@ -52,6 +53,6 @@ export function RepFilter({repId, onChange}: RepFilterProps): ReactElement {
           footer={renderFooter}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -44,6 +44,7 @@ export function CustomerMap({
       />
     );
   }
+  const note = tiles ? remark : t('map.loading');
   return (
     <View
       role="group"
@@ -60,10 +61,10 @@ export function CustomerMap({
           <Skeleton height={size?.height ?? 0} radius={0} />
         </View>
       )}
-      {remark && (
+      {note && (
         <Card style={styles.remark}>
           <Text variant="smallBold" tone="soft">
-            {remark}
+            {note}
           </Text>
         </Card>
       )}

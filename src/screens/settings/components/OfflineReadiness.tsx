@@ -1,6 +1,7 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {Fragment, type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Divider} from '../../../components/Card';
 import {Row} from '../../../components/Row';
 import {Skeleton} from '../../../components/Skeleton';
 import {useDevice} from '../../../context/device.context';
@@ -42,14 +43,16 @@ export function OfflineReadiness(): ReactElement {
           detail={t('settings.readyDetail')}
         />
       )}
-      {gaps.map(gap => (
-        <Row
-          key={gap}
-          icon="alert-outline"
-          accent="warning"
-          title={t(`settings.gaps.${gap}`)}
-          detail={t(`settings.gapDetails.${gap}`)}
-        />
+      {gaps.map((gap, index) => (
+        <Fragment key={gap}>
+          {index > 0 && <Divider />}
+          <Row
+            icon="alert-outline"
+            accent="warning"
+            title={t(`settings.gaps.${gap}`)}
+            detail={t(`settings.gapDetails.${gap}`)}
+          />
+        </Fragment>
       ))}
     </>
   );
