@@ -89,7 +89,6 @@ export function useFinder<Item>({
       </View>
       {filters && (
         <View className="shrink">
-          {' '}
           <Chips
             label={t('admin.filter')}
             choices={filters.map(({label}, value) => ({
