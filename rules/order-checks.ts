@@ -75,15 +75,15 @@ export function rowMoves(
     if (!row || !product) {
       return [];
     }
-    if (row.qty !== old.qty) {
-      const {casePack} = product;
-      return [
-        {code: 'partCase', ...about(prices, old), qty: old.qty, casePack},
-      ];
-    }
+    const {casePack} = product;
+    const isRounded = row.qty !== old.qty;
+    const rounding: RowMove[] = isRounded
+      ? [{code: 'partCase', ...about(prices, old), qty: old.qty, casePack}]
+      : [];
     return differs(old.unitPrice, row.unitPrice) ||
-      differs(old.lineTotal, row.lineTotal)
+      (!isRounded && differs(old.lineTotal, row.lineTotal))
       ? [
+          ...rounding,
           {
             code: 'priceChanged',
             ...about(prices, old),
@@ -93,7 +93,7 @@ export function rowMoves(
             newTotal: row.lineTotal,
           },
         ]
-      : [];
+      : rounding;
   });
 }
 

@@ -37,3 +37,8 @@ body,
   scrollbar-color: #64748b80 transparent;
   scrollbar-width: thin;
 }
+
+select,
+input {
+  text-overflow: ellipsis;
+}

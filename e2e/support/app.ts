@@ -55,6 +55,13 @@ export class App {
     await expect(this.syncBadge).toBeVisible({timeout: 60_000});
   }
 
+  /** Goes to an address as the browser's Forward does, which spares a restart of the app. */
+  visit = route =>
+    this.page.evaluate(path => {
+      window.history.pushState(null, '', path);
+      window.dispatchEvent(new PopStateEvent('popstate'));
+    }, `/app/${route}`);
+
   async menu(entry) {
     await this.tap('More actions');
     await this.button(entry).last().click();

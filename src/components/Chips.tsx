@@ -83,17 +83,19 @@ export function Chips<Value>({
   const chosen = useRef<View>(null);
 
   // The chosen chip is always in view, with a glimpse of the one before it.
-  useEffect(() => {
+  function revealChosen(): void {
     if (group.current) {
       chosen.current?.measureLayout(group.current, x =>
         scroller.current?.scrollTo({x: Math.max(x - SIZES.target, 0)}),
       );
     }
-  }, [value]);
+  }
+  useEffect(revealChosen, [value]);
 
   return (
     <ScrollView
       ref={scroller}
+      onLayout={revealChosen}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -13,15 +13,22 @@ interface ListAndDetailProps {
   children: ReactNode;
 }
 
-/** A list, with the chosen record beside it when the screen is wide. */
+/** A list, with the chosen record beside it on a wide screen, and in its place on a narrow one. */
 export function ListAndDetail({
   detail,
   prompt,
   children,
 }: ListAndDetailProps): ReactElement {
   const {isWide} = useLayout();
-  const end =
-    isWide &&
-    (detail || (prompt && <EmptyState accent="neutral" {...prompt} />));
-  return <Panes fixed="start" width={LIST_WIDTH} start={children} end={end} />;
+  return (
+    <Panes
+      fixed="start"
+      width={isWide ? LIST_WIDTH : 0}
+      start={(isWide || !detail) && children}
+      end={
+        detail ||
+        (isWide && prompt && <EmptyState accent="neutral" {...prompt} />)
+      }
+    />
+  );
 }

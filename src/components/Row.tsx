@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, Switch, View} from 'react-native';
+import {Pressable, StyleSheet, Switch, View} from 'react-native';
 import {useTheme} from '../context/theme.context';
-import type {Accent} from '../utils/theme';
+import {type Accent, SIZES} from '../utils/theme';
 import {Icon, type IconName, IconTile} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -58,17 +58,24 @@ interface ToggleProps {
 export function Toggle({label, isOn, onChange}: ToggleProps): ReactElement {
   const {colors} = useTheme();
   return (
-    <Switch
-      aria-label={label}
-      value={isOn}
-      onValueChange={onChange}
-      trackColor={{false: colors.outline, true: colors.primaryFill}}
-      ios_backgroundColor={colors.outline}
-      thumbColor={colors.onFill}
-      // React Native for Web has a second thumb colour, for when it is on.
-      {...{activeThumbColor: colors.onFill}}
-      style={styles.toggle}
-    />
+    // A switch alone is too low for a thumb.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!isOn)}
+      style={styles.toggleTarget}>
+      <Switch
+        aria-label={label}
+        value={isOn}
+        onValueChange={onChange}
+        trackColor={{false: colors.outline, true: colors.primaryFill}}
+        ios_backgroundColor={colors.outline}
+        thumbColor={colors.onFill}
+        // React Native for Web has a second thumb colour, for when it is on.
+        {...{activeThumbColor: colors.onFill}}
+        style={styles.toggle}
+      />
+    </Pressable>
   );
 }
 
@@ -81,5 +88,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
+  toggleTarget: {justifyContent: 'center', minHeight: SIZES.target},
   toggle: {height: 28},
 });

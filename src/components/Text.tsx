@@ -37,7 +37,12 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={LARGEST_FONT_SCALE}
       {...props}
-      style={[variants[variant], isFigure && styles.figure, {color}, style]}
+      style={[
+        variants[variant],
+        isFigure ? styles.figure : styles.words,
+        {color},
+        style,
+      ]}
     />
   );
 }
@@ -71,5 +76,7 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  // In a browser, a long word would otherwise push its neighbours out of a row.
+  words: {minWidth: 0},
   figure: {fontVariant: ['tabular-nums'], textAlign: 'right'},
 });

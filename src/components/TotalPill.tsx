@@ -6,6 +6,8 @@ import {type Action, Button} from './Button';
 import {Card} from './Card';
 import {Text} from './Text';
 
+const LONG_AMOUNT = 13;
+
 interface TotalPillProps {
   caption: string;
   amount: string;
@@ -30,7 +32,10 @@ export function TotalPill({
           <Text variant="label" tone="muted" numberOfLines={1}>
             {caption}
           </Text>
-          <Text variant="title" numberOfLines={1} aria-live="polite">
+          <Text
+            variant={amount.length > LONG_AMOUNT ? 'heading' : 'title'}
+            numberOfLines={1}
+            aria-live="polite">
             {amount}
           </Text>
         </View>

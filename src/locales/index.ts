@@ -2,6 +2,7 @@ import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 // Hermes has no Intl.PluralRules, which i18next needs to count.
 import 'intl-pluralrules';
+import {formatNumber} from '../utils/format';
 import {en} from './en';
 
 declare module 'i18next' {
@@ -19,3 +20,6 @@ i18n.init({
   // React already shows every value as plain text.
   interpolation: {escapeValue: false},
 });
+
+// Numbers follow the device's region, as money and dates do, and not the language.
+i18n.services.formatter?.add('number', formatNumber);

@@ -18,6 +18,8 @@ interface ScreenProps {
   title: string;
   /** A tab's first screen opens the drawer where others go back. */
   isTop?: boolean;
+  /** Where Back leads, if not to the screen before. */
+  onBack?: () => void;
   /** This screen's own entries in the overflow menu. */
   menu?: readonly MenuAction[];
   children: ReactNode;
@@ -26,6 +28,7 @@ interface ScreenProps {
 function Header({
   title,
   isTop,
+  onBack,
   menu = [],
 }: Omit<ScreenProps, 'children'>): ReactElement {
   const {t} = useTranslation();
@@ -47,7 +50,7 @@ function Header({
   ];
   return (
     <View style={styles.header}>
-      {isTop ? (
+      {isTop && !onBack ? (
         <IconButton
           label={t('shell.openMenu')}
           icon="menu"
@@ -59,7 +62,7 @@ function Header({
           label={t('common.back')}
           icon="arrow-left"
           kind="onFill"
-          onPress={navigation.goBack}
+          onPress={onBack ?? navigation.goBack}
         />
       )}
       <Text
