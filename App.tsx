@@ -17,6 +17,7 @@ import {useAppDispatch, useAppSelector} from './src/hooks/useStore';
 import {useSyncAnnouncements} from './src/hooks/useSyncAnnouncements';
 import './src/locales';
 import {keepFiguresFresh} from './src/middleware/dashboard.middleware';
+import {keepBookIndexed} from './src/middleware/indexes.middleware';
 import {keepInSync} from './src/middleware/sync.middleware';
 import {AppNavigator} from './src/navigations/AppNavigator';
 import {SignInScreen} from './src/screens/sign-in/sign-in.screen';
@@ -31,6 +32,7 @@ function SignedIn(): ReactElement {
   const hasBook = useAppSelector(state => state.book.isComplete);
   useEffect(() => dispatch(keepFiguresFresh()), [dispatch]);
   const [hasStarted, setStarted] = useState(hasBook);
+  useEffect(() => dispatch(keepBookIndexed()), [dispatch]);
   useEffect(() => dispatch(keepInSync()), [dispatch]);
   useSyncAnnouncements();
   useSharingAnnouncements();

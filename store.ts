@@ -81,6 +81,7 @@ export interface Runtime {
   book: StoredBook;
   media: MediaLibrary;
   syncTurn: Mutex;
+  prepareBook?: (book: BookState) => Promise<void>;
 }
 
 export type AppThunk<Result = void> = (

@@ -15,12 +15,14 @@ runCommand(async () => {
   settings.SMTP_URL ??= inbox?.smtpUrl;
   await ensureDatabase(settings.DATABASE_URL);
   const services = await openServices(settings, systemClock);
-  await loadDemoCompany(services);
   const server = await buildServer(services, {level: 'warn'});
   const serveApp = process.argv.includes('--hot')
     ? serveHotApp
     : serveRebuiltApp;
-  const stopLiveApp = await serveApp(server);
+  const [stopLiveApp] = await Promise.all([
+    serveApp(server),
+    loadDemoCompany(services),
+  ]);
   await serveRebuiltBuyerPage(server);
   await server.listen({port: settings.PORT, host: settings.HOST});
 

@@ -1,9 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import type {CatalogPage} from '../../models/catalog';
+import type {Catalog, CatalogPage} from '../../models/catalog';
 import type {Product} from '../../models/product';
 import {storeImage} from '../../server/media/media.service';
-import {putChecked} from '../../server/records/integrity';
-import type {Workspace} from '../../server/records/workspace';
 import type {Services} from '../../server/services';
 import type {Artboard} from './catalogs/artboard';
 import {chapterPages} from './catalogs/chapter-pages';
@@ -29,21 +27,26 @@ async function print(
   return {imageUrl: url, width, height, hotspots};
 }
 
-export async function addDemoCatalogs(
+/** Draws the catalogs' pages into the media folder. */
+export const printDemoCatalogs = (
   services: Services,
-  workspace: Workspace,
   products: readonly Product[],
-): Promise<void> {
-  for (const {title, cover, chapters} of CATALOGS) {
-    const artboards = [cover(), ...chapterPages(chapters), backCover(chapters)];
-    await putChecked(workspace, 'catalogs', {
-      id: randomUUID(),
-      updatedAt: workspace.now,
-      title,
-      active: true,
-      pages: await Promise.all(
-        artboards.map(page => print(services, page, products)),
-      ),
-    });
-  }
-}
+): Promise<Catalog[]> =>
+  Promise.all(
+    CATALOGS.map(async ({title, cover, chapters}) => {
+      const artboards = [
+        cover(),
+        ...chapterPages(chapters),
+        backCover(chapters),
+      ];
+      return {
+        id: randomUUID(),
+        updatedAt: services.clock().toISOString(),
+        title,
+        active: true,
+        pages: await Promise.all(
+          artboards.map(page => print(services, page, products)),
+        ),
+      };
+    }),
+  );

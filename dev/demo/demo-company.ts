@@ -7,11 +7,11 @@ import {preload, putChecked} from '../../server/records/integrity';
 import {type Workspace, writeRecords} from '../../server/records/workspace';
 import type {Services} from '../../server/services';
 import {Random} from '../random';
-import {addDemoCatalogs} from './demo-catalogs';
+import {printDemoCatalogs} from './demo-catalogs';
 import {demoCustomers} from './demo-customers';
 import {demoOffers} from './demo-offers';
 import {addDemoOrders} from './demo-orders';
-import {type DemoPictures, storeDemoPictures} from './demo-pictures';
+import {storeDemoPictures} from './demo-pictures';
 import {demoProducts} from './demo-products';
 import {DEMO_LOGINS, DEMO_PASSWORD, type DemoPerson} from './logins';
 
@@ -61,16 +61,19 @@ async function addPeople(
   return ids;
 }
 
-const writeDemoCompany = (
-  services: Services,
-  {logoUrl, bySku}: DemoPictures,
-): Promise<void> =>
-  writeRecords(services, async workspace => {
-    const random = new Random(1);
+async function addDemoCompany(services: Services): Promise<void> {
+  const random = new Random(1);
+  const range = demoProducts(random, services.clock().toISOString());
+  // Drawing can take longer than a transaction may stand idle.
+  const [{logoUrl, bySku}, catalogs] = await Promise.all([
+    storeDemoPictures(services),
+    printDemoCatalogs(services, range.products),
+  ]);
+
+  await writeRecords(services, async workspace => {
     const updatedAt = workspace.now;
     await workspace.put('company', {...COMPANY, logoUrl, updatedAt});
     const today = await workspace.today();
-    const range = demoProducts(random, updatedAt);
     const trade = demoCustomers(
       random,
       updatedAt,
@@ -96,7 +99,7 @@ const writeDemoCompany = (
     await putAll(workspace, 'contacts', trade.contacts);
     await putAll(workspace, 'priceTiers', priceTiers);
     await putAll(workspace, 'promotions', promotions);
-    await addDemoCatalogs(services, workspace, range.products);
+    await putAll(workspace, 'catalogs', catalogs);
     await addDemoOrders(
       workspace,
       random,
@@ -104,6 +107,7 @@ const writeDemoCompany = (
       trade.customers,
     );
   });
+}
 
 /** Fills a database that has no company yet with a gift and home wholesaler. */
 export async function loadDemoCompany(services: Services): Promise<void> {
@@ -111,7 +115,6 @@ export async function loadDemoCompany(services: Services): Promise<void> {
     snapshot.get('company', [COMPANY_ID]),
   );
   if (!company) {
-    // Drawing can take longer than a transaction may stand idle.
-    await writeDemoCompany(services, await storeDemoPictures(services));
+    await addDemoCompany(services);
   }
 }

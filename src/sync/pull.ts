@@ -47,8 +47,10 @@ const pullInto =
       return dispatch(pullAfresh());
     }
     runtime.book = book;
+    const state = bookStateOf(book);
+    await runtime.prepareBook?.(state);
     // Screens get a pull whole, so they never price from half of a price change.
-    dispatch(bookChanged(bookStateOf(book)));
+    dispatch(bookChanged(state));
     await book.removeOtherEditions();
   };
 

@@ -9,9 +9,10 @@ import type {SyncedRecord} from '../../../models/fields';
 import type {RootState} from '../../../store';
 import type {OutboxEntry} from '../../sync/outbox/entry';
 
-/** `createSelector` that keeps only its latest result, since these results can be as large as the book. */
+/** `createSelector` for results as large as the book. It keeps two: the shown book's, and the next one's. */
 export const createBookSelector = createSelectorCreator({
   memoize: lruMemoize,
+  memoizeOptions: {maxSize: 2},
   argsMemoize: lruMemoize,
 }).withTypes<RootState>();
 

@@ -1,0 +1,43 @@
+import type {AppThunk, RootState} from '../../store';
+import {
+  searchCustomers,
+  selectCustomersByName,
+} from '../features/customers/customers.selectors';
+import {
+  searchOrders,
+  selectOrdersNewestFirst,
+} from '../features/orders/orders.selectors';
+import {selectFindProduct} from '../features/orders/scanning';
+import {
+  searchProducts,
+  selectPriceList,
+  selectProductsOnSale,
+} from '../features/products/products.selectors';
+
+/** What takes a walk through the whole book, each short enough not to be felt. */
+const INDEXES: ((state: RootState) => unknown)[] = [
+  selectPriceList,
+  selectProductsOnSale,
+  state => selectFindProduct(state)(''),
+  state => searchProducts(selectProductsOnSale(state), '?'),
+  state => searchCustomers(selectCustomersByName(state), '?'),
+  state => searchOrders(selectOrdersNewestFirst(state), '?'),
+];
+
+const letTapsThrough = (): Promise<void> =>
+  new Promise(resolve => setTimeout(resolve));
+
+async function buildIndexes(state: RootState): Promise<void> {
+  for (const build of INDEXES) {
+    await letTapsThrough();
+    build(state);
+  }
+  await letTapsThrough();
+}
+
+/** Indexes the book once the first screen is up, and each new book before screens get it, so no tap waits for that. */
+export const keepBookIndexed =
+  (): AppThunk => (_dispatch, getState, runtime) => {
+    runtime.prepareBook = book => buildIndexes({...getState(), book});
+    buildIndexes(getState());
+  };
