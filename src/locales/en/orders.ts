@@ -52,7 +52,6 @@ export const orders = {
   rejectedTitle: 'Rejected by a manager',
   returnedTitle: 'The server returned this for changes',
   openOrder: 'Open order {{label}}',
-  openCustomer: 'View customer',
   convert: 'Convert to order',
 };
 

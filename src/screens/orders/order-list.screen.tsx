@@ -58,15 +58,21 @@ export function OrderListScreen({
     [isWide, navigation, root],
   );
 
+  const detail = chosen && chosen.status !== 'draft' && (
+    <OrderView key={chosen.id} order={chosen} />
+  );
+
   return (
-    <Screen title={t('orders.title')} isTop>
+    <Screen
+      title={t('orders.title')}
+      isTop
+      onBack={
+        detail && !isWide
+          ? () => navigation.setParams({chosenId: undefined})
+          : undefined
+      }>
       <ListAndDetail
-        detail={
-          chosen &&
-          chosen.status !== 'draft' && (
-            <OrderView key={chosen.id} order={chosen} />
-          )
-        }
+        detail={detail}
         prompt={
           orders.length > 0 && {
             icon: 'clipboard-text-outline',
@@ -100,7 +106,7 @@ export function OrderListScreen({
           renderRow={order => (
             <OrderCard
               order={order}
-              isChosen={isWide && order.id === chosenId}
+              isChosen={order.id === chosenId}
               onPress={open}
             />
           )}

@@ -1,7 +1,7 @@
 import {type ReactElement, useReducer, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '../../components/Button';
+import {Button, IconButton} from '../../components/Button';
 import {FootBar} from '../../components/FootBar';
 import {Page, Panes} from '../../components/Page';
 import {Screen} from '../../components/shell/Screen';
@@ -30,7 +30,7 @@ const tally = ({count}: Tally, last: Scan): Tally => ({count: count + 1, last});
 
 export function ScannerScreen(): ReactElement {
   const {t} = useTranslation();
-  const {isWide} = useLayout();
+  const {isWide, isCompact} = useLayout();
   const [{count, last}, show] = useReducer(tally, {count: 0});
   const [typing, setTyping] = useState<{fault?: CameraFault}>();
   const scan = useScan(show);
@@ -52,10 +52,12 @@ export function ScannerScreen(): ReactElement {
       <LastScan scan={last} />
     </View>
   );
+  // On a phone, a second row of buttons would push the keypad out of sight.
+  const ModeButton = isCompact ? IconButton : Button;
   const foot = (
     <FootBar>
       <View className="flex-row flex-wrap justify-between gap-2">
-        <Button
+        <ModeButton
           label={t(typing ? 'scanner.useCamera' : 'scanner.typeCode')}
           icon={typing ? 'camera-outline' : 'dialpad'}
           kind="tinted"

@@ -39,6 +39,7 @@ const historyColumns = (): Column<Order>[] => [
   },
   {
     title: i18n.t('orders.total'),
+    flex: 1.3,
     isFigure: true,
     cell: order => <OrderTotal order={order} variant="row" />,
     sortKey: order => toUnits(order.total),
@@ -81,7 +82,9 @@ export function CustomerHistory({
     <List
       items={orders}
       rowHeight={ORDER_CARD_HEIGHT}
-      renderRow={order => <OrderCard order={order} onPress={open} />}
+      renderRow={order => (
+        <OrderCard order={order} omitsCustomer onPress={open} />
+      )}
     />
   ) : (
     <View className="flex-1 px-4 pb-4 pt-2">

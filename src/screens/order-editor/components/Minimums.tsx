@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
     padding: 5,
     paddingLeft: 14,
   },
-  name: {maxWidth: 180},
+  name: {maxWidth: 240},
 });

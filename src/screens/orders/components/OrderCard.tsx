@@ -15,6 +15,8 @@ export const ORDER_CARD_HEIGHT = 96;
 interface OrderCardProps {
   order: Order;
   isChosen?: boolean;
+  /** In one customer's own list, their name goes without saying. */
+  omitsCustomer?: boolean;
   /** Stands in place of the number of rows. */
   aside?: string;
   onPress: (order: Order) => void;
@@ -23,6 +25,7 @@ interface OrderCardProps {
 export const OrderCard = memo(function Card({
   order,
   isChosen,
+  omitsCustomer,
   aside,
   onPress,
 }: OrderCardProps): ReactElement {
@@ -30,6 +33,8 @@ export const OrderCard = memo(function Card({
   const customerName = useAppSelector(state =>
     selectCustomerNameOf(state, order),
   );
+  const label = `${t(`orders.types.${order.type}`)} ${orderLabel(order)}`;
+  const day = formatOrderDay(order);
   return (
     <TouchableCard
       isChosen={isChosen}
@@ -37,16 +42,20 @@ export const OrderCard = memo(function Card({
       className="flex-1 justify-center gap-0.5 px-4">
       <View className="flex-row items-center gap-3">
         <Text variant="row" numberOfLines={1} className="flex-1">
-          {customerName}
+          {omitsCustomer ? label : customerName}
         </Text>
         <OrderTotal order={order} variant="heading" />
       </View>
       <Text variant="small" tone="muted" numberOfLines={1}>
-        {`${t(`orders.types.${order.type}`)} ${orderLabel(order)} · ${formatOrderDay(order)}`}
+        {omitsCustomer ? day : `${label} · ${day}`}
       </Text>
       <View className="flex-row items-center justify-between gap-3 pt-1">
         <OrderBadges order={order} />
-        <Text variant="small" tone="muted" numberOfLines={1} className="shrink">
+        <Text
+          variant="small"
+          tone="muted"
+          numberOfLines={1}
+          className="flex-1 text-right">
           {aside ?? t('orders.rows', {count: order.lines.length})}
         </Text>
       </View>

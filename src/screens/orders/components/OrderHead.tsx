@@ -72,7 +72,7 @@ function OrderLinks({order}: {order: Order}): ReactElement {
       )}
       {customer && !isBuyerView && (
         <Button
-          label={t('orders.openCustomer')}
+          label={t('orders.customer')}
           icon="storefront-outline"
           kind="tinted"
           isSmall

@@ -8,13 +8,15 @@ import {formatDay} from '../../../utils/format';
 /** When the current order's customer last bought a product, and how many. */
 export function LastPurchase({
   productId,
+  numberOfLines,
 }: {
   productId: string;
+  numberOfLines?: number;
 }): ReactElement | null {
   const {t} = useTranslation();
   const last = useAppSelector(state => selectPurchases(state).get(productId));
   return last ? (
-    <Text variant="smallBold" tone="primary">
+    <Text variant="smallBold" tone="primary" numberOfLines={numberOfLines}>
       {t('reorder.bought', {qty: last.qty, day: formatDay(last.day)})}
     </Text>
   ) : null;

@@ -14,6 +14,8 @@ import {PriceBreaks} from './PriceBreaks';
 import {ProductPromotions} from './ProductPromotions';
 import {StockBadge} from './StockBadge';
 
+const LONG_NAME = 40;
+
 /** Everything about a product that is words and figures. */
 export function ProductFacts({product}: {product: Product}): ReactElement {
   const {t} = useTranslation();
@@ -31,7 +33,10 @@ export function ProductFacts({product}: {product: Product}): ReactElement {
         <Text variant="label" tone="primary">
           {line?.name}
         </Text>
-        <Text variant="total" role="heading" aria-level={2}>
+        <Text
+          variant={name.length > LONG_NAME ? 'title' : 'total'}
+          role="heading"
+          aria-level={2}>
           {name}
         </Text>
         <Text tone="muted" selectable>{`${sku} · ${packing}`}</Text>

@@ -36,9 +36,11 @@ interface ProductRowProps {
 const About = memo(function AboutProduct({
   product,
   percentOff,
+  isTile,
 }: {
   product: Product;
   percentOff: string | undefined;
+  isTile: boolean;
 }): ReactElement {
   const {t} = useTranslation();
   const {name, sku, casePack} = product;
@@ -54,9 +56,9 @@ const About = memo(function AboutProduct({
       </Text>
       <View className="flex-row gap-1.5 py-0.5">
         <StockBadge product={product} />
-        {percentOff && <PromotionBadge percentOff={percentOff} />}
+        {percentOff && !isTile && <PromotionBadge percentOff={percentOff} />}
       </View>
-      <LastPurchase productId={product.id} />
+      <LastPurchase productId={product.id} numberOfLines={isTile ? 2 : 1} />
     </>
   );
 });
@@ -103,10 +105,7 @@ export const ProductRow = memo(function ProductRowCard({
               {percentOff && <PromotionBadge percentOff={percentOff} />}
             </View>
           )}
-          <About
-            product={product}
-            percentOff={isTile ? undefined : percentOff}
-          />
+          <About product={product} percentOff={percentOff} isTile={isTile} />
         </View>
         {shape === 'flat' && price}
       </Touchable>

@@ -60,7 +60,7 @@ function Added({scan}: {scan: AddedScan}): ReactElement {
           </Text>
         </View>
       </View>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
         <Button
           label={t('common.undo')}
           kind="tinted"
@@ -68,7 +68,7 @@ function Added({scan}: {scan: AddedScan}): ReactElement {
           disabled={isUndone}
           onPress={() => attempt(undoScan(scan), () => setUndone(scan))}
         />
-        <Text variant="heading" isFigure className="flex-1">
+        <Text variant="heading" isFigure className="grow">
           {row && money(row.lineTotal)}
         </Text>
         <Stepper
