@@ -1,9 +1,9 @@
 import {FILE_TRIALS} from '../dev/limits/file-trials';
 import {RECORD_TRIALS} from '../dev/limits/record-trials';
-import {ALL_LIMITS, CAPPED, runTrial} from '../dev/limits/trial';
+import {ALL_LIMITS, heapCap, runTrial} from '../dev/limits/trial';
 import {expect, test} from './support/fixtures';
 
-test.use({settings: CAPPED});
+test.use({settings: heapCap()});
 
 test('under a memory cap, the server takes each limit and refuses one more, naming the limit', async ({
   manager,

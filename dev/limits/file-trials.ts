@@ -6,7 +6,7 @@ import {MEGABYTE} from '../../rules/media';
 import {makePdf} from '../testing/catalog-pdf';
 import {plainImage, postMedia, SAMPLE_VIDEO} from '../testing/media';
 import {postSheet} from '../testing/spreadsheets';
-import {refusalOf, times, type Trial} from './trial';
+import {HEAP_MB, refusalOf, times, type Trial} from './trial';
 
 const uploading =
   (make: (size: number) => Promise<Buffer>): Trial['prepare'] =>
@@ -128,7 +128,7 @@ export const FILE_TRIALS: Trial[] = [
     limit: 'unpackedBytes',
     unit: 'bytes in an unpacked workbook',
     isHeavy: true,
-    prepare: importing('stock', workbookUnpackingTo),
+    prepare: importing('products', workbookUnpackingTo),
   },
   {
     limit: 'rows',
@@ -140,8 +140,9 @@ export const FILE_TRIALS: Trial[] = [
   },
   {
     limit: 'cells',
-    unit: 'cells in a spreadsheet',
+    unit: 'cells in a spreadsheet, with twice the heap',
     isHeavy: true,
+    heapMb: 2 * HEAP_MB,
     prepare: importing('products', size => {
       const headings = ['sku', 'name', 'price', ...times(197, at => `x${at}`)];
       return csvOf(headings.join(), Math.ceil(size / headings.length) - 1, at =>

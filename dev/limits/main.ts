@@ -7,7 +7,7 @@ import {BuiltServer} from '../testing/built-server';
 import {addSmallCompany} from '../testing/small-company';
 import {FILE_TRIALS} from './file-trials';
 import {RECORD_TRIALS} from './record-trials';
-import {ALL_LIMITS, CAPPED, HEAP_MB, runTrial, type Trial} from './trial';
+import {ALL_LIMITS, HEAP_MB, heapCap, runTrial, type Trial} from './trial';
 
 /** Of a process and the converters that it has started. */
 async function residentBytes(pid: number | undefined): Promise<number> {
@@ -20,7 +20,7 @@ async function residentBytes(pid: number | undefined): Promise<number> {
 }
 
 async function tryOnNewServer(trials: readonly Trial[]): Promise<void> {
-  const server = await BuiltServer.create(CAPPED);
+  const server = await BuiltServer.create(heapCap(trials[0]?.heapMb));
   let peak = 0;
   const sample = (): Promise<unknown> =>
     residentBytes(server.pid).then(bytes => (peak = Math.max(peak, bytes)));

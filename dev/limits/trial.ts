@@ -6,7 +6,12 @@ import type {Answer, ApiClient} from '../testing/api-client';
 import type {SmallCompany} from '../testing/small-company';
 
 export const HEAP_MB = 512;
-export const CAPPED = {NODE_OPTIONS: `--max-old-space-size=${HEAP_MB}`};
+
+export const heapCap = (
+  megabytes: number = HEAP_MB,
+): Record<string, string> => ({
+  NODE_OPTIONS: `--max-old-space-size=${megabytes}`,
+});
 
 export const ALL_LIMITS = {...LIMITS, ...SHEET_LIMITS};
 
@@ -22,6 +27,7 @@ export interface Trial {
   prepare: (size: number, office: Office) => Attempt | Promise<Attempt>;
   /** Too slow for the test suite. */
   isHeavy?: true;
+  heapMb?: number;
 }
 
 export const times = <Item>(
