@@ -1,6 +1,7 @@
 import {fork} from 'node:child_process';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {getHeapStatistics} from 'node:v8';
 import {Semaphore} from 'async-mutex';
 import {Refusal} from '../../refusal';
 import type {Conversion, Piece} from './conversions';
@@ -16,6 +17,15 @@ const CONVERTER = path.join(dir, `sheet-converter${ext}`);
 const LOADER = ext === '.ts' ? ['--import', 'tsx'] : [];
 
 const converters = new Semaphore(2);
+
+const tooManyCells = (): Refusal =>
+  tooLarge('has more cells than can be held at once');
+
+/** On a small machine, a file within every limit can still be more than the server holds. */
+function isHeapNearlyFull(): boolean {
+  const heap = getHeapStatistics();
+  return heap.used_heap_size > 0.75 * heap.heap_size_limit;
+}
 
 /**
  * Converts in a process of its own. The libraries work in one go, which would
@@ -38,6 +48,9 @@ export const convertApart = (
       converter.on('message', (message: ConverterMessage) => {
         if ('piece' in message) {
           pieces.push(message.piece);
+          if (message.piece.grid && isHeapNearlyFull()) {
+            reject(tooManyCells());
+          }
         } else if ('refusal' in message) {
           const {refusal} = message;
           reject(new Refusal(refusal.status, refusal.code, refusal.message));
@@ -50,7 +63,7 @@ export const convertApart = (
         .on('exit', status =>
           reject(
             status === null
-              ? tooLarge('has more cells than can be held at once')
+              ? tooManyCells()
               : new Error(`The sheet converter ended with status ${status}`),
           ),
         );
