@@ -93,7 +93,7 @@ export interface Bucket<Item> {
 /** Records as texts that any device can store: one, unless that would be too long. */
 export function packBuckets<Item extends object>(
   items: Item[],
-): Bucket<Item>[] {
+): [Bucket<Item>, ...Bucket<Item>[]] {
   const text = JSON.stringify(pack(items));
   const half = Math.ceil(items.length / 2);
   return text.length <= MOST_LETTERS || items.length === 1

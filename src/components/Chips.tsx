@@ -7,10 +7,13 @@ import {
 } from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/theme.context';
+import {useIsFirstFrame} from '../hooks/useIsFirstFrame';
 import {RADII, SIZES} from '../utils/theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+const A_SCREENFUL = 10;
 
 export interface Choice<Value> {
   value: Value;
@@ -81,6 +84,7 @@ export function Chips<Value>({
   const scroller = useRef<ScrollView>(null);
   const group = useRef<View>(null);
   const chosen = useRef<View>(null);
+  const isFirstFrame = useIsFirstFrame();
 
   // The chosen chip is always in view, with a glimpse of the one before it.
   function revealChosen(): void {
@@ -90,7 +94,7 @@ export function Chips<Value>({
       );
     }
   }
-  useEffect(revealChosen, [value]);
+  useEffect(revealChosen, [value, isFirstFrame]);
 
   return (
     <ScrollView
@@ -107,17 +111,19 @@ export function Chips<Value>({
         role="radiogroup"
         aria-label={label}
         className="flex-row gap-2">
-        {choices.map(choice => (
-          <Chip
-            key={String(choice.value)}
-            ref={choice.value === value ? chosen : undefined}
-            role="radio"
-            label={choice.label}
-            icon={choice.icon}
-            isChosen={choice.value === value}
-            onPress={() => onChange(choice.value)}
-          />
-        ))}
+        {choices
+          .slice(0, isFirstFrame ? A_SCREENFUL : undefined)
+          .map(choice => (
+            <Chip
+              key={String(choice.value)}
+              ref={choice.value === value ? chosen : undefined}
+              role="radio"
+              label={choice.label}
+              icon={choice.icon}
+              isChosen={choice.value === value}
+              onPress={() => onChange(choice.value)}
+            />
+          ))}
       </View>
     </ScrollView>
   );

@@ -59,6 +59,8 @@ export function List<Item>({
           ? (_, index) => ({index, length: height, offset: height * index})
           : undefined
       }
+      // Leaves unchanged rows alone. FlatList has it, but its types do not.
+      {...{strictMode: true}}
       windowSize={3}
       initialNumToRender={8}
       maxToRenderPerBatch={6}

@@ -13,15 +13,16 @@ import {
   selectPriceList,
   selectProductsOnSale,
 } from '../features/products/products.selectors';
+import {createBookSelector} from '../features/records/records.selectors';
 
 /** What takes a walk through the whole book, each short enough not to be felt. */
 const INDEXES: ((state: RootState) => unknown)[] = [
   selectPriceList,
   selectProductsOnSale,
-  state => selectFindProduct(state)(''),
-  state => searchProducts(selectProductsOnSale(state), '?'),
-  state => searchCustomers(selectCustomersByName(state), '?'),
-  state => searchOrders(selectOrdersNewestFirst(state), '?'),
+  selectFindProduct,
+  createBookSelector([selectProductsOnSale], all => searchProducts(all, '?')),
+  createBookSelector([selectCustomersByName], all => searchCustomers(all, '?')),
+  createBookSelector([selectOrdersNewestFirst], all => searchOrders(all, '?')),
 ];
 
 const letTapsThrough = (): Promise<void> =>

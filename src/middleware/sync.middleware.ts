@@ -23,7 +23,12 @@ export const keepInSync =
       dispatch(
         listen({
           actionCreator: editsSaved,
-          effect: () => syncWithin(AFTER_EDIT_MS),
+          // Waits for a pause, so that a run of scans does not send the order again for each.
+          async effect(_action, {cancelActiveListeners, delay}) {
+            cancelActiveListeners();
+            await delay(AFTER_EDIT_MS);
+            syncWithin(0);
+          },
         }),
       ),
       device.onForeground(() => syncWithin(0)),

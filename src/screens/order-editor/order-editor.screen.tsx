@@ -12,11 +12,13 @@ import type {MenuAction} from '../../components/OverflowMenu';
 import {Panes} from '../../components/Page';
 import {Segments} from '../../components/Segments';
 import {Screen} from '../../components/shell/Screen';
+import {SkeletonRows} from '../../components/Skeleton';
 import {useOverlays} from '../../context/overlays.context';
 import {draftChosen} from '../../features/orders/current-order.slice';
 import {selectOrder} from '../../features/orders/orders.selectors';
 import {deleteDraft} from '../../features/orders/orders.thunks';
 import {useAttempt} from '../../hooks/useAttempt';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {PdfSheet} from '../documents/components/PdfSheet';
@@ -45,6 +47,14 @@ const ProductsPane = memo(function Products({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  // The order is what was asked for, so it comes first.
+  if (useIsFirstFrame()) {
+    return (
+      <View className="p-4">
+        <SkeletonRows count={3} />
+      </View>
+    );
+  }
   return (
     <ProductBrowser width={width}>
       <IconButton

@@ -1,13 +1,6 @@
 import type {SyncedRecord} from '../../../models/fields';
 import {packBuckets, unpackBucket} from '../../../models/packed';
 
-export interface BucketText {
-  index: number;
-  text: string;
-  /** Not in storage yet. It is written first, since it may hold records moved from another. */
-  isNew: boolean;
-}
-
 /**
  * One entity's records, in the groups that they are stored in. A record stays
  * where it arrived. A crash can leave it in two groups; its next change mends that.
@@ -15,15 +8,12 @@ export interface BucketText {
 export class Buckets<Item extends SyncedRecord> {
   /** By index, with its text if that is already known. */
   private readonly unsaved = new Map<number, string | undefined>();
-  private savedCount: number;
   private byId?: ReadonlyMap<string, Item>;
 
   constructor(
     private readonly capacity: number,
     private readonly groups: Item[][] = [],
-  ) {
-    this.savedCount = groups.length;
-  }
+  ) {}
 
   /** The same map until something changes. */
   table(): ReadonlyMap<string, Item> {
@@ -65,28 +55,26 @@ export class Buckets<Item extends SyncedRecord> {
     unplaced.forEach(item => this.append(item));
   }
 
-  /** What has changed since `markSaved`. A bucket that has grown too large is split. */
-  serialize(): BucketText[] {
-    const texts: BucketText[] = [];
-    // A map also visits what is added to it on the way.
-    for (const [index, known] of this.unsaved) {
-      if (known === undefined) {
-        packBuckets(this.groups[index] ?? []).forEach(({items, text}, part) =>
-          this.set(part === 0 ? index : this.groups.length, items, text),
-        );
+  /** Writes what has changed, one bucket at a time, so that taps get through in between. */
+  async save(
+    write: (index: number, text: string) => Promise<void>,
+  ): Promise<void> {
+    const store = async (index: number, text: string): Promise<void> => {
+      await write(index, text);
+      this.unsaved.delete(index);
+    };
+    for (const [index, text] of [...this.unsaved]) {
+      const items = this.groups[index] ?? [];
+      const [first, ...overflow] =
+        text === undefined ? packBuckets(items) : ([{items, text}] as const);
+      // Records leave a bucket that has grown too large only once they are stored in another.
+      for (const part of overflow) {
+        this.set(this.groups.length, part.items, part.text);
+        await store(this.groups.length - 1, part.text);
       }
-      texts.push({
-        index,
-        text: this.unsaved.get(index) ?? '',
-        isNew: index >= this.savedCount,
-      });
+      this.groups[index] = first.items;
+      await store(index, first.text);
     }
-    return texts;
-  }
-
-  markSaved(): void {
-    this.unsaved.clear();
-    this.savedCount = this.groups.length;
   }
 
   private append(item: Item): void {

@@ -135,16 +135,12 @@ export class StoredBook {
   }
 
   private async save(): Promise<void> {
-    const added: Record<string, string> = {};
-    const rewritten: Record<string, string> = {};
     for (const entity of ENTITIES) {
-      for (const {index, text, isNew} of this.buckets[entity].serialize()) {
-        const key = `${PREFIX}${this.edition}/${entity}/${index}`;
-        (isNew ? added : rewritten)[key] = text;
-      }
+      await this.buckets[entity].save((index, text) =>
+        this.storage.setMany({
+          [`${PREFIX}${this.edition}/${entity}/${index}`]: text,
+        }),
+      );
     }
-    await this.storage.setMany(added);
-    await this.storage.setMany(rewritten);
-    ENTITIES.forEach(entity => this.buckets[entity].markSaved());
   }
 }

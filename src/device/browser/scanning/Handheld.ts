@@ -1,7 +1,9 @@
 import {useEffect, useEffectEvent} from 'react';
 import {PAUSE_MS} from '../../../../rules/handheld';
 import type {HandheldProps} from '../../scanning';
+import {openSpeaker} from './signal';
 
+const AFTER_OPENING_MS = 400;
 const FIELDS = 'input:not([type=checkbox]), textarea, select';
 
 /** A field tells scans from typing by itself. Ctrl with Alt is AltGr, which types. */
@@ -17,6 +19,11 @@ const isForOthers = ({
 
 export function Handheld({onCode}: HandheldProps): null {
   const report = useEffectEvent(onCode);
+  useEffect(() => {
+    const timer = setTimeout(openSpeaker, AFTER_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   useEffect(() => {
     let code = '';
     let lastKeyAt = 0;

@@ -6,10 +6,13 @@ const TONES = {
 };
 const SECONDS = 0.09;
 
-let audio: AudioContext | undefined;
+let speaker: AudioContext | undefined;
+
+/** Opening the speaker takes a tenth of a second, so it is best done before the first scan. */
+export const openSpeaker = (): AudioContext => (speaker ??= new AudioContext());
 
 export const signal: Scanning['signal'] = outcome => {
-  audio ??= new AudioContext();
+  const audio = openSpeaker();
   audio.resume();
   const {frequency, starts} = TONES[outcome];
   for (const start of starts) {

@@ -60,8 +60,6 @@ function Contents({
         keyExtractor={keyOf}
         renderRow={renderRow}
         initialNumToRender={5}
-        // Leaves unchanged rows alone. FlatList has it, but its types do not.
-        {...{strictMode: true}}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={
           <View className="gap-2 pt-1">

@@ -78,8 +78,9 @@ export const ProductBrowser = memo(function Browser({
     () => searchProducts(filtered, query),
     [filtered, query],
   );
+  // Back to the top when the filters change. On opening, that would only force a layout.
   useEffect(
-    () => list.current?.scrollToOffset({offset: 0, animated: false}),
+    () => () => list.current?.scrollToOffset({offset: 0, animated: false}),
     [lineId, wantsBought, query],
   );
   const {shape, ...grid} = arrangeProducts(
