@@ -12,9 +12,8 @@ import {OverlaysProvider} from './src/context/overlays.context';
 import {Themed} from './src/context/theme.context';
 import type {Device} from './src/device/device';
 import {useOpenStore} from './src/hooks/useOpenStore';
-import {useSharingAnnouncements} from './src/hooks/useSharingAnnouncements';
+import {useAnnouncements} from './src/hooks/useAnnouncements';
 import {useAppDispatch, useAppSelector} from './src/hooks/useStore';
-import {useSyncAnnouncements} from './src/hooks/useSyncAnnouncements';
 import './src/locales';
 import {keepFiguresFresh} from './src/middleware/dashboard.middleware';
 import {keepBookIndexed} from './src/middleware/indexes.middleware';
@@ -34,8 +33,7 @@ function SignedIn(): ReactElement {
   const [hasStarted, setStarted] = useState(hasBook);
   useEffect(() => dispatch(keepBookIndexed()), [dispatch]);
   useEffect(() => dispatch(keepInSync()), [dispatch]);
-  useSyncAnnouncements();
-  useSharingAnnouncements();
+  useAnnouncements();
   return hasBook && hasStarted ? (
     <AppNavigator />
   ) : (

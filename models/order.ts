@@ -37,7 +37,7 @@ export type OrderLine = z.infer<typeof orderLineSchema>;
 export const orderTypeSchema = z.enum(['order', 'quote']);
 export type OrderType = z.infer<typeof orderTypeSchema>;
 
-export const orderStatusSchema = z.enum([
+const orderStatusSchema = z.enum([
   'draft',
   'pendingSync',
   'submitted',

@@ -6,7 +6,7 @@ const aboutProduct = z.object({productId: id, name: text()});
 const aboutLine = z.object({lineId: id, name: text()});
 
 /** What a rule found wrong with an order, as figures for the reader to word. */
-export const orderProblemSchema = z.discriminatedUnion('code', [
+const orderProblemSchema = z.discriminatedUnion('code', [
   z.object({code: z.literal('noRows')}),
   aboutProduct.extend({code: z.literal('productGone')}),
   aboutProduct.extend({code: z.literal('productInactive')}),

@@ -88,7 +88,7 @@ export const columnMatchSchema = z.partialRecord(column, z.string());
 export type ColumnMatch = z.infer<typeof columnMatchSchema>;
 
 /** How a file writes what could be read in two ways. */
-export const conventionsSchema = z
+const conventionsSchema = z
   .object({
     decimalMark: z.enum(['point', 'comma']),
     dateOrder: z.enum(['dayFirst', 'monthFirst']),

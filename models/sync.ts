@@ -38,7 +38,7 @@ export const pushRequestSchema = z.object({
   epoch: knownEpoch,
 });
 
-export const resultSchema = z.discriminatedUnion('status', [
+const resultSchema = z.discriminatedUnion('status', [
   z.object({
     id: z.string(),
     status: z.literal('accepted'),

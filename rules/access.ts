@@ -5,7 +5,7 @@ import {distinct} from './collections';
 /** Who a record goes to, beside managers: a rep's id, or one of these two. */
 export type Audience = string;
 export const EVERYONE: Audience = 'everyone';
-export const MANAGERS_ONLY: Audience = 'managers';
+const MANAGERS_ONLY: Audience = 'managers';
 
 /** How long the server still takes a former rep's queued work. */
 export const HANDOVER_GRACE_DAYS = 30;

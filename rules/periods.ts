@@ -15,7 +15,7 @@ export const monthOf = (day: string): string => day.slice(0, 7);
 export const placeInYear = (month: string): number =>
   Number(month.slice(5)) - 1;
 
-export function addMonths(month: string, months: number): string {
+function addMonths(month: string, months: number): string {
   const moved = new Date(`${month}-01`);
   moved.setUTCMonth(moved.getUTCMonth() + months);
   return monthOf(moved.toISOString());

@@ -1,7 +1,7 @@
 import {PDFDocument, type PDFImage, type PDFPage} from '@cantoo/pdf-lib';
 import {plainImage} from './media';
 
-export const PDF_PAGE = {width: 600, height: 800};
+const PDF_PAGE = {width: 600, height: 800};
 
 /** A PDF with a page for each of these drawings. Each is handed a photo to place. */
 export async function makePdf(

@@ -17,7 +17,7 @@ const LINES_OF_ORDER = sql`(
 ) as lines`;
 
 /** Whole records, by any condition on their table. */
-export async function selectRecords<E extends Entity>(
+async function selectRecords<E extends Entity>(
   database: Database,
   entity: E,
   condition: RawBuilder<unknown>,

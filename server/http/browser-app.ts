@@ -3,7 +3,7 @@ import staticFiles from '@fastify/static';
 import type {HttpServer} from './http-server';
 
 /** The app's own addresses start with /app/, clear of the API's. */
-export const APP_PAGES = ['/', '/app', '/app/*'];
+const APP_PAGES = ['/', '/app', '/app/*'];
 
 /** Serves the app as `npm run build` left it for browsers. */
 export async function serveBrowserApp(

@@ -14,6 +14,7 @@ import {
   selectProductsOnSale,
 } from '../features/products/products.selectors';
 import {createBookSelector} from '../features/records/records.selectors';
+import {letTapsThrough} from '../utils/long-work';
 
 /** What takes a walk through the whole book, each short enough not to be felt. */
 const INDEXES: ((state: RootState) => unknown)[] = [
@@ -24,9 +25,6 @@ const INDEXES: ((state: RootState) => unknown)[] = [
   createBookSelector([selectCustomersByName], all => searchCustomers(all, '?')),
   createBookSelector([selectOrdersNewestFirst], all => searchOrders(all, '?')),
 ];
-
-const letTapsThrough = (): Promise<void> =>
-  new Promise(resolve => setTimeout(resolve));
 
 async function buildIndexes(state: RootState): Promise<void> {
   for (const build of INDEXES) {

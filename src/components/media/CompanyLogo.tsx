@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PALETTES, RADII} from '../../utils/theme';
+import {clamp} from '../../utils/clamp';
 import {Picture} from './Picture';
-import {clamp} from './zoom-geometry';
 
 const HEIGHT = 68;
 const WIDEST = 3;

@@ -17,9 +17,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import type {Dimensions} from '../../../models/media';
+import {clamp} from '../../utils/clamp';
 import {DragGuard, DragGuardContext} from './drag-guard';
 import {PageContext, type PageSetting} from './pager.context';
-import {clamp} from './zoom-geometry';
 
 export const GLIDE = {duration: 220, easing: Easing.out(Easing.cubic)};
 const TURNS_AFTER = 70;

@@ -14,6 +14,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import type {Dimensions} from '../../../models/media';
+import type {Point} from '../../../rules/boxes';
 import {useDevice} from '../../context/device.context';
 import {DragGuardContext} from './drag-guard';
 import {CLIPPED, GLIDE} from './Pager';
@@ -21,7 +22,6 @@ import {useHeldSwipe, usePageSetting} from './pager.context';
 import {
   fitted,
   keptInFrame,
-  type Point,
   type Viewpoint,
   WHOLE,
   zoomedAt,

@@ -1,11 +1,8 @@
 import type {Dimensions} from '../../../models/media';
+import type {Point} from '../../../rules/boxes';
+import {clamp} from '../../utils/clamp';
 
 export const LARGEST_SCALE = 5;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** How far content is enlarged, and its middle is from the frame's. */
 export interface Viewpoint extends Point {
@@ -13,9 +10,6 @@ export interface Viewpoint extends Point {
 }
 
 export const WHOLE: Viewpoint = {scale: 1, x: 0, y: 0};
-
-export const clamp = (value: number, least: number, most: number): number =>
-  Math.min(Math.max(value, least), most);
 
 /** The largest box of these proportions that the frame holds. */
 export function fitted(frame: Dimensions, aspectRatio?: number): Dimensions {

@@ -1,4 +1,5 @@
 import type {Coordinates} from '../../../models/coordinates';
+import {clamp} from '../../utils/clamp';
 
 /** On the Web Mercator square, from 0 to 1; or, where said, in points on the screen. */
 export interface Point {
@@ -24,9 +25,6 @@ const RADIANS = Math.PI / 180;
 const POLAR_LIMIT = 85;
 /** Keeps fitted pins clear of the map's edges and buttons. */
 const FIT_PADDING = 88;
-
-const clamp = (value: number, least: number, most: number): number =>
-  Math.min(Math.max(value, least), most);
 
 export const worldWidth = (zoom: number): number => 256 * 2 ** zoom;
 

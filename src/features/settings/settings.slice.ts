@@ -8,7 +8,7 @@ export interface SettingsState {
   isWifiOnly: boolean;
 }
 
-export const DEFAULT_SETTINGS: SettingsState = {
+const DEFAULT_SETTINGS: SettingsState = {
   appearance: 'dark',
   isWifiOnly: true,
 };

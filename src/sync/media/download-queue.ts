@@ -1,8 +1,8 @@
 import type {MediaStatus} from '../../features/media/media.slice';
 import {type Http, ServerError} from '../../services/http.service';
 import {StorageError} from '../storage/guarded-storage';
+import {unhurriedly} from '../../utils/long-work';
 import type {MediaLibrary} from './media-library';
-import {unhurriedly} from './wanted-files';
 
 // A browser opens six connections to a server, so a push always finds one free.
 const AT_A_TIME = 3;

@@ -5,9 +5,8 @@ import {
   selectAll,
   selectCompany,
 } from '../../features/records/records.selectors';
+import {unhurriedly} from '../../utils/long-work';
 import {type Ending, fileNameOf} from './file-names';
-
-const ITEMS_BETWEEN_BREAKS = 2000;
 
 export interface Illustrated {
   logoUrl: string | undefined;
@@ -23,20 +22,6 @@ export const selectIllustrated = createBookSelector(
   ],
   (logoUrl, products, catalogs): Illustrated => ({logoUrl, products, catalogs}),
 );
-
-/** Goes through a list as long as the book, and lets taps in between. */
-export async function unhurriedly<Item>(
-  items: Iterable<Item>,
-  visit: (item: Item) => void,
-): Promise<void> {
-  let count = 0;
-  for (const item of items) {
-    visit(item);
-    if (++count % ITEMS_BETWEEN_BREAKS === 0) {
-      await new Promise<void>(resolve => setTimeout(resolve));
-    }
-  }
-}
 
 /** The files that a device should have, in the order in which a rep misses them. */
 export async function listWantedFiles({

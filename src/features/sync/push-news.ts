@@ -1,14 +1,11 @@
-import {useEffect} from 'react';
-import type {Order} from '../../models/order';
-import {orderLabel} from '../../rules/order-numbers';
-import {useDevice} from '../context/device.context';
-import {type ToastContent, useOverlays} from '../context/overlays.context';
-import {selectIsBuyerView} from '../features/orders/buyer-view';
-import {pushAnswered} from '../features/sync/sync.slice';
-import {i18n} from '../locales';
-import {listen} from '../middleware/listeners';
-import type {OutboxEntry} from '../sync/outbox/entry';
-import {useAppDispatch} from './useStore';
+import type {Order} from '../../../models/order';
+import {orderLabel} from '../../../rules/order-numbers';
+import type {RootState} from '../../../store';
+import type {ToastContent} from '../../context/overlays.context';
+import {i18n} from '../../locales';
+import type {OutboxEntry} from '../../sync/outbox/entry';
+import {selectIsBuyerView} from '../orders/buyer-view';
+import type {pushAnswered} from './sync.slice';
 
 const ordersIn = (entries: readonly OutboxEntry[]): Order[] =>
   entries.flatMap(entry =>
@@ -19,10 +16,10 @@ const customersOf = (orders: readonly Order[]): string =>
   orders.map(order => order.customerName).join(', ');
 
 /** What a push has to tell, the most urgent last. */
-function newsOf({
-  sent,
-  answered,
-}: ReturnType<typeof pushAnswered>['payload']): ToastContent[] {
+export function pushNews(
+  {sent, answered}: ReturnType<typeof pushAnswered>['payload'],
+  state: RootState,
+): ToastContent[] {
   const {t} = i18n;
   const submittedIds = new Set(
     ordersIn(sent)
@@ -69,32 +66,8 @@ function newsOf({
       detail: customersOf(returned),
     });
   }
-  return news;
-}
-
-/** Tells the result of a sync that numbered, returned or refused something. */
-export function useSyncAnnouncements(): void {
-  const dispatch = useAppDispatch();
-  const {notifications} = useDevice();
-  const {toast} = useOverlays();
-  useEffect(() => {
-    const stop = dispatch(
-      listen({
-        actionCreator: pushAnswered,
-        async effect({payload}, {getState}) {
-          // The details name customers.
-          const news = newsOf(payload).map(item =>
-            selectIsBuyerView(getState()) ? {...item, detail: undefined} : item,
-          );
-          news.forEach(item => toast(item));
-          await Promise.all(
-            news.map(item =>
-              notifications.post(item.message, item.detail ?? ''),
-            ),
-          );
-        },
-      }),
-    );
-    return () => stop();
-  }, [dispatch, notifications, toast]);
+  // The details name customers.
+  return selectIsBuyerView(state)
+    ? news.map(item => ({...item, detail: undefined}))
+    : news;
 }
