@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {Contact, Customer} from '../../models/customer';
 import {ENTITY_SCHEMAS, type RecordOf} from '../../models/entities';
 import type {Order, OrderStatus} from '../../models/order';
@@ -77,12 +78,29 @@ const STATUS_ON_RETURN: Partial<Record<OrderStatus, OrderStatus>> = {
   pendingSync: 'draft',
 };
 
+/** A draft may have moved to the sender since the backup. There is only their word for that, so its rep keeps a copy. */
+async function keepOthersDraft(
+  workspace: Workspace,
+  sender: User,
+  id: string,
+): Promise<void> {
+  const draft = await workspace.get('orders', id);
+  if (draft && !isManager(sender) && draft.assignedRepId !== sender.id) {
+    await workspace.put('orders', {
+      ...draft,
+      id: randomUUID(),
+      sourceQuoteId: undefined,
+    });
+  }
+}
+
 /** It keeps its number and its prices. */
 async function recoverOrder(
   workspace: Workspace,
   sender: User,
   sent: Order,
 ): Promise<void> {
+  await keepOthersDraft(workspace, sender, sent.id);
   const {isSubmitted} = holdingOf(sent);
   const sentNumber = isSubmitted ? sent.number : undefined;
   const [numberHolder] = await workspace.find('orders', 'numberKey', [

@@ -22,7 +22,7 @@ import {saveRecord} from '../../src/features/records/records.thunks';
 import {buildServer} from '../app';
 import {deliverDueMail} from '../mail/deliver-mail';
 import {openServices} from '../services';
-import {push} from '../sync/push.service';
+import {createPusher} from '../sync/push.service';
 
 const manual = readFileSync('docs/running.md', 'utf8');
 const [BACKUP, RESTORE, AFTER_SNAPSHOT] = [
@@ -171,19 +171,37 @@ test('a restore gives a rep no customer that is not theirs, and no date in the f
   ]);
 });
 
+test('what one rep sends back never costs another their draft', async () => {
+  const {rep, otherRep, customer, teapot} = company;
+  const draft = anOrder(customer, [[teapot, 7]], {status: 'draft'});
+  await rep.store([put('orders', draft)]);
+  await restoreInPlace();
+  const records = [
+    {...draft, lines: [], updatedAt: '2999-01-01T00:00:00.000Z'},
+  ];
+  await otherRep.call('POST', '/sync/recover', {entity: 'orders', records});
+  expect((await rep.pull()).changes.orders).toMatchObject([
+    {status: 'draft', lines: [{qty: 7}]},
+  ]);
+  expect((await otherRep.pull()).changes.orders).toMatchObject([
+    {id: draft.id, lines: []},
+  ]);
+});
+
 test('mail that was waiting in the backup does not go again, and its sender is told', async () => {
   const {rep, contact, teapot} = company;
   const catcher = await MailCatcher.start();
   cleanUp.push(() => catcher.stop());
   const catalog = aCatalogOf([teapot]);
   await first.http.close();
-  await push(first.services, manager.user, [
+  const changes = [
     put('catalogs', catalog),
     put(
       'shares',
       aShare(contact, {catalogId: catalog.id, emailTo: contact.email}),
     ),
-  ]);
+  ];
+  await createPusher(first.services)({user: manager.user, changes});
 
   const services = await restoreInPlace({SMTP_URL: catcher.url});
   await deliverDueMail(services, first.http.log);
