@@ -7,6 +7,7 @@ import {withFreshCopies} from '../../rules/order-copy';
 import {isOnSale, type PriceList} from '../../rules/price-list';
 import {type PricedRows, priceRows} from '../../rules/pricing';
 import {loadPriceList} from '../records/price-list';
+import {readOne} from '../records/read-one';
 import type {RecordReader} from '../records/record-store';
 import {nextOrderNumber} from '../records/serials';
 import {type Workspace, writeRecords} from '../records/workspace';
@@ -14,7 +15,6 @@ import {conflict, invalid} from '../refusal';
 import type {Services} from '../services';
 import {
   openLink,
-  readOne,
   readShared,
   type Shared,
   sharedProductIds,

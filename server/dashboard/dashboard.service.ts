@@ -1,5 +1,4 @@
 import {sql} from 'kysely';
-import {COMPANY_ID, UNNAMED_COMPANY} from '../../models/company';
 import type {
   CurrentFigures,
   CurrentQuery,
@@ -20,6 +19,7 @@ import {
 } from '../../rules/periods';
 import type {Database} from '../database/connection';
 import {recordReader} from '../database/read-records';
+import {readCompany} from '../records/read-one';
 import {forbidden, notFound} from '../refusal';
 import type {Services} from '../services';
 import {salesVersion} from './sales-facts';
@@ -51,10 +51,7 @@ function readSales<Value>(
       await sql`
         select set_config('work_mem', '64MB', true), set_config('jit', 'off', true)
       `.execute(database);
-      const [company = UNNAMED_COMPANY] = await recordReader(database).get(
-        'company',
-        [COMPANY_ID],
-      );
+      const company = await readCompany(recordReader(database));
       const presentMonth = monthOf(dayIn(company.timeZone, now));
       return work({database, asOf: now.toISOString(), presentMonth});
     });

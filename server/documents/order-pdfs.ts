@@ -6,9 +6,10 @@ import {
   type Stationery,
 } from '../../documents/stationery';
 import {DOCUMENT_WORDS} from '../../documents/words';
-import {type Company, COMPANY_ID, UNNAMED_COMPANY} from '../../models/company';
+import type {Company} from '../../models/company';
 import type {Order} from '../../models/order';
 import {readLogo} from '../media/media.service';
+import {readCompany} from '../records/read-one';
 import type {Services} from '../services';
 
 // This file and the built dist/server/main.mjs are both two folders below the project's root.
@@ -36,9 +37,7 @@ export async function orderPdfs(
   order: Order,
 ): Promise<PdfFile[]> {
   const {makeOrderPdfs} = await import('../../documents/order-pdf');
-  const [company = UNNAMED_COMPANY] = await services.records.read(snapshot =>
-    snapshot.get('company', [COMPANY_ID]),
-  );
+  const company = await services.records.read(readCompany);
   return makeOrderPdfs(
     order,
     await stationeryOf(company, await readLogo(services, company.logoUrl)),

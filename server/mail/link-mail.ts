@@ -1,13 +1,8 @@
 import type {Promotion} from '../../models/promotion';
 import {formatDay, formatNumber} from '../../rules/format';
+import {readOne} from '../records/read-one';
 import type {Services} from '../services';
-import {
-  checkOpen,
-  linkOf,
-  readOne,
-  readShared,
-  type Shared,
-} from '../shares/links';
+import {checkOpen, linkOf, readShared, type Shared} from '../shares/links';
 import {fromLetter, type Letter} from './letter';
 import type {QueuedMail} from './mail-queue';
 import {type Mail, Undeliverable} from './mailer';

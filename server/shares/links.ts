@@ -1,7 +1,6 @@
 import type {Catalog} from '../../models/catalog';
-import {type Company, COMPANY_ID, UNNAMED_COMPANY} from '../../models/company';
+import type {Company} from '../../models/company';
 import type {Customer} from '../../models/customer';
-import type {Entity, RecordOf} from '../../models/entities';
 import type {Promotion} from '../../models/promotion';
 import type {Share} from '../../models/share';
 import type {User} from '../../models/user';
@@ -9,6 +8,7 @@ import {dayIn} from '../../rules/calendar';
 import {distinct} from '../../rules/collections';
 import {isOpenTo} from '../../rules/promotions';
 import {isLinkOpen, isWorthSending} from '../../rules/shares';
+import {readCompany, readOne} from '../records/read-one';
 import type {RecordReader} from '../records/record-store';
 import {notFound, Refusal} from '../refusal';
 import type {Settings} from '../settings';
@@ -19,16 +19,6 @@ const TOKEN = /^[\w-]{1,100}$/;
 
 export const linkOf = (settings: Settings, share: Share): string =>
   `${settings.PUBLIC_URL ?? share.origin}/b/${share.token}`;
-
-export const readOne = async <E extends Entity>(
-  reader: Reader,
-  entity: E,
-  id: string | undefined,
-): Promise<RecordOf<E> | undefined> =>
-  (await reader.get(entity, distinct([id])))[0];
-
-export const readCompany = async (reader: Reader): Promise<Company> =>
-  (await readOne(reader, 'company', COMPANY_ID)) ?? UNNAMED_COMPANY;
 
 export interface OpenLink {
   share: Share;
