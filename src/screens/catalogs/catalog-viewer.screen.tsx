@@ -13,6 +13,7 @@ import {Screen} from '../../components/shell/Screen';
 import {useTheme} from '../../context/theme.context';
 import {selectIsBuyerView} from '../../features/orders/buyer-view';
 import {selectIsManager} from '../../features/session/session.selectors';
+import {useBackButton} from '../../hooks/useBackButton';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector, useRecord} from '../../hooks/useStore';
 import {CurrentOrderPill} from '../order-editor/components/CurrentOrderPill';
@@ -45,6 +46,7 @@ function Viewer({
     (Math.floor(Number(route.params.page)) || 1) - 1,
   );
   const [isFullScreen, setFullScreen] = useState(false);
+  useBackButton(isFullScreen, setFullScreen);
   const [isSending, setSending] = useState(false);
   const [shapes, onMeasured] = usePageShapes(pages);
   const isLandscape = width > height;

@@ -15,6 +15,7 @@ import {useTheme} from '../../../context/theme.context';
 import {selectCurrentDraft} from '../../../features/orders/orders.selectors';
 import {selectTable} from '../../../features/records/records.selectors';
 import {useAppSelector} from '../../../hooks/useStore';
+import {formatNumber} from '../../../utils/format';
 import {RADII} from '../../../utils/theme';
 import {shapeAt, viewAt} from '../place-on-page';
 
@@ -42,7 +43,7 @@ function Tag({qty, hasRoom}: {qty: number; hasRoom: boolean}): ReactElement {
           tone="onFill"
           isFigure
           maxFontSizeMultiplier={1.2}>
-          {qty}
+          {formatNumber(qty)}
         </Text>
       )}
     </View>

@@ -39,7 +39,7 @@ const historyColumns = (): Column<Order>[] => [
   },
   {
     title: i18n.t('orders.total'),
-    flex: 1.3,
+    width: 156,
     isFigure: true,
     cell: order => <OrderTotal order={order} variant="row" />,
     sortKey: order => toUnits(order.total),

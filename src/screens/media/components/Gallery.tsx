@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Product} from '../../../../models/product';
@@ -10,7 +10,7 @@ import {DragSurface} from '../../../components/DragSurface';
 import {Pager} from '../../../components/media/Pager';
 import {Picture} from '../../../components/media/Picture';
 import {Zoom} from '../../../components/media/Zoom';
-import {ANY_ORIENTATION} from '../../../components/overlays/Dialog';
+import {Layer} from '../../../components/overlays/Layer';
 import {useTheme} from '../../../context/theme.context';
 import {RADII} from '../../../utils/theme';
 import {GalleryStrip} from './GalleryStrip';
@@ -49,16 +49,11 @@ function FullScreen(props: {
     backgroundColor: useTheme().colors.page,
   };
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={[...ANY_ORIENTATION]}
-      aria-label={props.label}
-      onRequestClose={props.onClose}>
+    <Layer label={props.label} onClose={props.onClose}>
       <GestureHandlerRootView style={[styles.fill, ground]}>
         {props.children}
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 
