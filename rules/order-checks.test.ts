@@ -6,7 +6,7 @@ import {
   aPromotion,
 } from '../dev/testing/builders';
 import {reprice, withQuantity} from './drafts';
-import {submitBlockers} from './order-checks';
+import {rowMoves, submitBlockers} from './order-checks';
 import {canConvert, canMove, isSale, stageOf} from './order-status';
 import {buildPriceList} from './price-list';
 import {exceedsStock, stockLevel} from './stock';
@@ -127,4 +127,20 @@ describe('status', () => {
     ]);
     expect(isSale({type: 'quote', status: 'submitted'})).toBe(false);
   });
+});
+
+test('a new case pack does not hide a new price', () => {
+  const before = aProduct(aLine());
+  const after = {...before, casePack: 3, basePrice: '11.00'};
+  const rowsOf = product => anOrder(aCustomer(), [[product, 10]]).lines;
+  expect(
+    rowMoves(
+      buildPriceList({products: [after]}),
+      rowsOf(before),
+      rowsOf(after),
+    ),
+  ).toMatchObject([
+    {code: 'partCase', qty: 10, casePack: 3},
+    {code: 'priceChanged', oldPrice: '10.00', newPrice: '11.00'},
+  ]);
 });

@@ -67,7 +67,7 @@ export function Sheet({
               holdsList && styles.tall,
               {backgroundColor: colors.page},
             ]}>
-            <View className="flex-row items-center gap-2 py-3 pl-5 pr-3">
+            <View className="flex-row items-center gap-2 py-3 pl-4 pr-2">
               <Text
                 variant="title"
                 role="heading"
@@ -129,5 +129,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
   },
   tall: {height: 720},
-  content: {gap: 16, padding: 20, paddingTop: 4},
+  content: {gap: 16, padding: 16, paddingTop: 4},
 });

@@ -5,12 +5,6 @@ import {Card} from '../Card';
 import {Text} from '../Text';
 import {Layer} from './Layer';
 
-export const ANY_ORIENTATION = [
-  'portrait',
-  'portrait-upside-down',
-  'landscape',
-] as const;
-
 interface DialogProps {
   title: string;
   message: string;
