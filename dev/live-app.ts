@@ -22,7 +22,8 @@ export async function serveRebuiltApp(server: HttpServer): Promise<Stop> {
 export async function serveHotApp(server: HttpServer): Promise<Stop> {
   const vite = await createServer({
     logLevel: 'warn',
-    server: {middlewareMode: true, hmr: {server: server.server}},
+    // On a port of its own: on ours, its socket would keep the server from closing.
+    server: {middlewareMode: true, hmr: {host: 'localhost'}},
   });
   server.addHook('onRequest', (request, reply, done) => {
     if (request.is404) {
