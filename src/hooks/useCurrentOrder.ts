@@ -4,6 +4,7 @@ import type {Product} from '../../models/product';
 import {quantityOn, reprice, withQuantity} from '../../rules/drafts';
 import {pricingDay} from '../../rules/order-date';
 import type {Sale} from '../../rules/price-list';
+import {roundUpToCase} from '../../rules/quantities';
 import {selectCurrentDraft} from '../features/orders/orders.selectors';
 import {editDraft} from '../features/orders/orders.thunks';
 import {selectPriceList} from '../features/products/products.selectors';
@@ -28,9 +29,13 @@ export function useCurrentSale(): Sale {
   return useMemo(() => ({customerId, day}), [customerId, day]);
 }
 
-export const useQuantityOnOrder = (productId: string): number =>
+/** In today's cases, as the editor shows it. */
+export const useQuantityOnOrder = ({id, casePack}: Product): number =>
   useAppSelector(state =>
-    quantityOn(selectCurrentDraft(state) ?? {lines: []}, productId),
+    roundUpToCase(
+      quantityOn(selectCurrentDraft(state) ?? {lines: []}, id),
+      casePack,
+    ),
   );
 
 export function useSetQuantity(

@@ -33,7 +33,7 @@ export function AddToOrderBar({product}: {product: Product}): ReactElement {
   const scan = useToastedScan();
   const {name, casePack} = product;
   const orderId = useCurrentDraftId();
-  const onOrder = useQuantityOnOrder(product.id);
+  const onOrder = useQuantityOnOrder(product);
   const [qty, setQty] = useState(casePack);
   const [isStarting, setStarting] = useState(false);
   const row = priceRow(

@@ -72,7 +72,7 @@ export const ProductRow = memo(function ProductRowCard({
   const {colors} = useTheme();
   const money = useMoney();
   const navigation = useNavigation();
-  const qty = useQuantityOnOrder(product.id);
+  const qty = useQuantityOnOrder(product);
   const setQuantity = useSetQuantity(orderId ?? '');
   const {unitPrice, percentOff} = priceRow(
     useAppSelector(selectPriceList),
