@@ -86,3 +86,17 @@ test('a form says what is wrong beside the field, and asks before it drops typed
   ]);
   expect(customers[0].paymentTermId).toBeUndefined();
 });
+
+test('the browser’s Back leaves an open form, and Forward finds it as it was', async ({
+  company,
+  openApp,
+}) => {
+  const app = await openApp(company.rep);
+  await app.tab('Customers');
+  await app.tap('New customer');
+  await app.fill({Name: 'Half typed'});
+  await app.page.goBack();
+  await expect(app.role('heading', 'Home')).toBeVisible();
+  await app.page.goForward();
+  await expect(app.field('Name')).toHaveValue('Half typed');
+});

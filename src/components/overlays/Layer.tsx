@@ -8,6 +8,7 @@ import {
   useReducer,
 } from 'react';
 import {Keyboard, Modal, Platform, StyleSheet, View} from 'react-native';
+import {useIsInView} from '../../hooks/useIsInView';
 
 type Draw = (change: {id: string; content?: ReactNode}) => void;
 
@@ -67,10 +68,13 @@ interface LayerProps {
  */
 export function Layer({label, onClose, children}: LayerProps): ReactElement {
   const draw = useContext(DrawContext);
+  // A browser's Back can leave its screen. It then waits there, with what was typed.
+  const isInView = useIsInView();
   return draw ? (
     <OnPile draw={draw}>{children}</OnPile>
   ) : (
     <Modal
+      visible={isInView}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
