@@ -47,5 +47,7 @@ const native = platform => ({
 
 module.exports = {
   projects: [node, native('ios'), native('android')],
+  // Enough to keep two cores busy, and few enough for PostgreSQL's connections on any machine.
+  maxWorkers: 3,
   testTimeout: 60_000,
 };
