@@ -5,13 +5,11 @@ import {
   type ReactNode,
   useCallback,
   useDeferredValue,
-  useEffect,
   useMemo,
-  useRef,
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {type FlatList, View} from 'react-native';
+import {View} from 'react-native';
 import type {Product} from '../../../../models/product';
 import {IconButton} from '../../../components/Button';
 import {Chip, Chips} from '../../../components/Chips';
@@ -60,7 +58,6 @@ export const ProductBrowser = memo(function Browser({
   const [wantsBought, setWantsBought] = useState(false);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
-  const list = useRef<FlatList<Product>>(null);
   const bought = wantsBought && purchases.size > 0 ? purchases : undefined;
 
   const filtered = useMemo(
@@ -77,11 +74,6 @@ export const ProductBrowser = memo(function Browser({
   const found = useMemo(
     () => searchProducts(filtered, query),
     [filtered, query],
-  );
-  // Back to the top when the filters change. On opening, that would only force a layout.
-  useEffect(
-    () => () => list.current?.scrollToOffset({offset: 0, animated: false}),
-    [lineId, wantsBought, query],
   );
   const {shape, ...grid} = arrangeProducts(
     width,
@@ -144,11 +136,12 @@ export const ProductBrowser = memo(function Browser({
         )}
       </Chips>
       <List
-        key={shape}
-        ref={list}
+        // A new list starts at its top, and draws what is in sight before the rest.
+        key={[shape, lineId, wantsBought, query].join()}
         items={found}
         {...grid}
-        {...(isGrid && {initialNumToRender: 2, maxToRenderPerBatch: 2})}
+        initialNumToRender={isGrid ? 2 : 6}
+        maxToRenderPerBatch={2}
         renderRow={renderRow}
         empty={<NoMatches />}
       />
