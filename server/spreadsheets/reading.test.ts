@@ -48,6 +48,10 @@ test.each([
     ),
   ],
   [
+    'a letterhead that starts as a picture does',
+    'BM Trading\nsku,name,price\n00417,"Café mug, large",1234.5\nTEA-1,Teapot,9',
+  ],
+  [
     'spaces after the commas',
     'sku, name, price\n00417, "Cafe\u0301 mug, large", "$1,234.50"\nTEA-1, Teapot, $9',
   ],
@@ -81,6 +85,19 @@ test.each([
   });
   expect(await products()).toEqual(CLEAN);
 });
+
+test.each(['Crème brûlée', 'Piñata', 'Smørrebrød', 'Kid’s mug – 12½”', 'Tè'])(
+  '%s keeps its letters in a file of one row, in either encoding',
+  async name => {
+    for (const encoding of ['windows-1252', 'utf8']) {
+      await send(
+        'products',
+        iconv.encode(`sku,name,price\nA,${name},2`, encoding),
+      );
+      expect(await products()).toEqual([['A', name, '2.00']]);
+    }
+  },
+);
 
 test('a workbook is read from the sheet with the table, and a cell as it is shown', async () => {
   const written = await writeExcelFile([

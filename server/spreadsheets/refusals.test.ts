@@ -1,6 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import fc from 'fast-check';
 import {zipSync} from 'fflate';
+import iconv from 'iconv-lite';
 import {startPostgresServer} from '../../dev/testing/postgres-server';
 import {addSmallCompany} from '../../dev/testing/small-company';
 import {download, postSheet} from '../../dev/testing/spreadsheets';
@@ -40,6 +41,16 @@ test.each([
     400,
     /Row 2 has a quotation mark/,
   ],
+  ...[
+    ['windows-1250', 'Łyżka stołowa'],
+    ['windows-1251', 'Чайник'],
+    ['windows-1254', 'Çaydanlık'],
+  ].map(([encoding, name]) => [
+    `a file in ${encoding}`,
+    () => iconv.encode(`sku,name,price\nA,${name},2`, encoding),
+    400,
+    /encoding.*CSV UTF-8/,
+  ]),
   ['no SKU column', () => 'name,price\nJug,5', 400, /No column holds the SKU/],
   [
     'two price columns',

@@ -1,8 +1,7 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import {groupBy} from '../../../rules/collections';
 import {isUsualHeading} from '../reading/headings';
+import {csvText} from './csv-text';
 import {
   addRow,
   type CellType,
@@ -57,9 +56,7 @@ function closeUpQuotes(text: string, delimiter: string): string {
 }
 
 export function readCsv(bytes: Buffer): {grid: Grid; delimiter: string} {
-  const text = iconv
-    .decode(bytes, chardet.detect(bytes) as string)
-    .replace(/\r\n?/g, '\n');
+  const text = csvText(bytes);
   const delimiter = findDelimiter(text);
   const grid: Grid = {name: '', rows: []};
   let row = 0;
