@@ -33,6 +33,8 @@ import {arrangeProducts} from '../arrange-products';
 import {NoProducts} from './NoProducts';
 import {ProductRow} from './ProductRow';
 
+const FIRST_DRAWN = 7;
+
 interface ProductBrowserProps {
   /** Of the space that it fills. */
   width: number;
@@ -136,11 +138,11 @@ export const ProductBrowser = memo(function Browser({
         )}
       </Chips>
       <List
-        // A new list starts at its top, and draws what is in sight before the rest.
+        // A new list starts at its top, and draws its first products before the rest.
         key={[shape, lineId, wantsBought, query].join()}
         items={found}
         {...grid}
-        initialNumToRender={isGrid ? 2 : 6}
+        initialNumToRender={Math.ceil(FIRST_DRAWN / grid.columns)}
         maxToRenderPerBatch={2}
         renderRow={renderRow}
         empty={<NoMatches />}
