@@ -11,6 +11,8 @@ await build({
   },
   loader: {'.gz': 'copy'},
   bundle: true,
+  // Or the PDF library, which is imported when needed, would be loaded at every start.
+  splitting: true,
   platform: 'node',
   format: 'esm',
   packages: 'external',
