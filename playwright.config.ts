@@ -9,7 +9,8 @@ export default defineConfig({
   expect: {timeout: 15_000},
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions(),
+    // Faster than an imitated graphics card.
+    launchOptions: chromiumOptions('--disable-gpu'),
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

@@ -1,6 +1,10 @@
 import {test as base, expect} from '@playwright/test';
 import {BuiltServer} from '../../dev/testing/built-server';
+import {addFirstManager} from '../../dev/testing/core-server';
 import {addSmallCompany} from '../../dev/testing/small-company';
+import {systemClock} from '../../server/clock';
+import {openDatabase} from '../../server/database/connection';
+import {createPostgresStore} from '../../server/database/postgres-store';
 import {App, TABLET} from './app';
 
 export {expect};
@@ -20,7 +24,17 @@ export const test = base.extend({
     await server.close();
   },
 
-  manager: async ({server}, provide) => provide(await server.addFirstManager()),
+  /** Added from here, which spares each test the start of `create-manager`. */
+  manager: async ({server}, provide) => {
+    const database = await openDatabase(server.database.url);
+    const services = {
+      records: createPostgresStore(database),
+      clock: systemClock,
+    };
+    const manager = await addFirstManager(services, server);
+    await database.destroy();
+    await provide(manager);
+  },
 
   company: async ({manager}, provide) =>
     provide(await addSmallCompany(manager)),
