@@ -2,7 +2,7 @@ import {aCatalog, aProduct, put} from '../dev/testing/builders';
 import {makePdf, photoInGrid, productGrid} from '../dev/testing/catalog-pdf';
 import {addPicture, plainImage} from '../dev/testing/media';
 import {PHONE, PORTRAIT} from './support/app';
-import {dragFingers, dragMouse} from './support/fingers';
+import {boxOf, dragFingers, dragMouse} from './support/fingers';
 import {expect, test} from './support/fixtures';
 
 const SPOT = {x: 0.3, y: 0.35, w: 0.4, h: 0.3};
@@ -12,7 +12,7 @@ const pageImage = (app, number) => app.role('img', `Page ${number}`).last();
 /** Resolves to a function from shares of that page to a point on the screen. */
 async function pointsOn(app, number) {
   await expect(pageImage(app, number)).toBeInViewport({ratio: 0.99});
-  const {x, y, width, height} = await pageImage(app, number).boundingBox();
+  const {x, y, width, height} = await boxOf(pageImage(app, number));
   return (across, down) => ({x: x + across * width, y: y + down * height});
 }
 
@@ -30,8 +30,8 @@ const near = box =>
 const expectTeapotInPlace = (app, number) =>
   expect
     .poll(async () => {
-      const page = await pageImage(app, number).boundingBox();
-      const spot = await app.button(/^Teapot/).boundingBox();
+      const page = await boxOf(pageImage(app, number));
+      const spot = await boxOf(app.button(/^Teapot/));
       return {
         x: (spot.x - page.x) / page.width,
         y: (spot.y - page.y) / page.height,
@@ -106,7 +106,7 @@ test('acceptance check 6: a hotspot opens its product, offline, at every size an
     [at(0.55, 0.5), at(0.8, 0.5)],
   );
   await expect
-    .poll(async () => (await pageImage(app, 4).boundingBox()).width)
+    .poll(async () => (await boxOf(pageImage(app, 4))).width)
     .toBeGreaterThan(PORTRAIT.width);
   await expectTeapotInPlace(app, 4);
 

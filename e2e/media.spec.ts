@@ -7,13 +7,12 @@ import {
   SAMPLE_VIDEO,
 } from '../dev/testing/media';
 import {openSection} from './support/console';
-import {dragFingers} from './support/fingers';
+import {boxOf, dragFingers} from './support/fingers';
 import {expect, test} from './support/fixtures';
 
 const pictureOf = (app, place) =>
   app.role('img', new RegExp(`^Teapot, picture ${place} of`));
-const widthOf = async picture =>
-  Math.round((await picture.boundingBox()).width);
+const widthOf = async picture => Math.round((await boxOf(picture)).width);
 
 async function openProduct(app, name) {
   await app.tab('Products');

@@ -1,4 +1,15 @@
+import {expect} from '@playwright/test';
+
 const STEPS = 10;
+
+/** A picture has no size before its layout, and is drawn anew when its file reaches the device. */
+export async function boxOf(picture) {
+  let box;
+  await expect
+    .poll(async () => (box = await picture.boundingBox())?.width ?? 0)
+    .toBeGreaterThan(10);
+  return box;
+}
 
 /** Puts a finger down for each `[from, to]`, moves them together and lifts them. Two make a pinch. */
 export async function dragFingers(page, ...paths) {
