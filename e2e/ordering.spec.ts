@@ -94,6 +94,35 @@ test('a quantity is rounded to the case, and one that is none changes nothing', 
   await expect(app.total).toContainText('$48.00');
 });
 
+test('a typed quantity replaces the old one, also if its first key follows the tap at once', async ({
+  company,
+  openApp,
+}) => {
+  const app = await openApp(company.rep, {hasTouch: true});
+  await app.startOrder('Corner Gifts');
+  await app.setQuantity('Mug', 12);
+  const field = app.role('group', 'Mug').getByRole('textbox');
+  for (const [press, typed] of [
+    ['click', '24'],
+    ['tap', '36'],
+  ]) {
+    await field[press]();
+    await app.page.keyboard.type(`${typed}\n`);
+    await expect(field).toHaveValue(typed);
+    await expect(field).not.toBeFocused();
+  }
+
+  await field.evaluate(async input => {
+    input.focus();
+    await Promise.resolve();
+    document.execCommand('insertText', false, '1');
+    await new Promise(resolve => setTimeout(resolve, 10));
+  });
+  await app.page.keyboard.type('8');
+  await expect(field).toHaveValue('18');
+  await expect(app.total).toContainText('$72.00');
+});
+
 test('a rep serves two buyers at once, each at their own prices', async ({
   company,
   manager,

@@ -129,7 +129,9 @@ mailTest(
     await buyer.tap('Add Mug');
     await buyer.tap(/^View basket/);
     await buyer.tap('Submit request');
-    await expect(buyer.text('This catalog link has expired')).toBeVisible();
+    await expect(
+      buyer.role('heading', 'This catalog link has expired'),
+    ).toBeVisible();
     await buyer.expectAccessible();
   },
 );
