@@ -12,13 +12,16 @@ import type {Services} from './services';
 import {shareRoutes} from './shares/shares.routes';
 import {exportRoutes} from './spreadsheets/export.routes';
 import {importRoutes} from './spreadsheets/import.routes';
+import {keepPagesReady} from './sync/prepare-pages';
+import {ReadyPages} from './sync/ready-pages';
 
 export async function buildServer(
   services: Services,
   log?: LogOptions,
 ): Promise<HttpServer> {
   const trustProxy = services.settings.TRUST_PROXY;
-  const server = await buildCoreServer(services, {log, trustProxy});
+  const pages = new ReadyPages();
+  const server = await buildCoreServer(services, {log, trustProxy}, pages);
   await mediaRoutes(server, services);
   catalogRoutes(server, services);
   dashboardRoutes(server, services);
@@ -29,5 +32,6 @@ export async function buildServer(
   exportRoutes(server, services);
   buyerRoutes(server, services);
   keepDeliveringMail(server, services);
+  keepPagesReady(server, services.records, pages);
   return server;
 }

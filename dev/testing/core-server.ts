@@ -18,6 +18,7 @@ import {
 export interface TestServer extends Endpoint {
   http: HttpServer;
   clock: TestClock;
+  services: CoreServices;
   manager: ApiClient;
   close: () => Promise<void>;
 }
@@ -52,5 +53,6 @@ export async function startMemoryServer(): Promise<TestServer> {
   const http = await buildCoreServer(services);
   const endpoint = {url: 'https://linefolio.test', fetch: injectedFetch(http)};
   const manager = await addFirstManager(services, endpoint);
-  return {...endpoint, http, clock, manager, close: () => http.close()};
+  const close = (): Promise<void> => http.close();
+  return {...endpoint, http, clock, services, manager, close};
 }

@@ -5,6 +5,7 @@ import {LIMITS} from '../../models/limits';
 import {DAY_MS} from '../../rules/calendar';
 import type {HttpServer} from '../http/http-server';
 import {Refusal} from '../refusal';
+import {repeat, repeatWhileRunning} from '../repeat';
 import type {Services} from '../services';
 import {confirmationMail} from './confirmation-mail';
 import {linkMail} from './link-mail';
@@ -24,25 +25,6 @@ const GIVE_UP_DAYS = 3;
 
 const after = ({clock}: Services, delayMs: number): Date =>
   new Date(clock().getTime() + delayMs);
-
-/** Runs `step` after each pause, until the returned function is called. That waits for a step under way. */
-function repeat(
-  pauseMs: number,
-  log: FastifyBaseLogger,
-  step: (stop: AbortSignal) => Promise<void>,
-): () => Promise<void> {
-  const stopper = new AbortController();
-  const {signal} = stopper;
-  const running = (async () => {
-    while (await pause(pauseMs, true, {signal}).catch(() => false)) {
-      await step(signal).catch(error => log.warn(error));
-    }
-  })();
-  return () => {
-    stopper.abort();
-    return running;
-  };
-}
 
 async function send(services: Services, queued: QueuedMail): Promise<void> {
   if (!services.mailer) {
@@ -130,11 +112,7 @@ export function keepDeliveringMail(
   server: HttpServer,
   services: Services,
 ): void {
-  let stop: (() => Promise<void>) | undefined;
-  server.addHook('onReady', async () => {
-    stop = repeat(POLL_MS, server.log, signal =>
-      deliverDueMail(services, server.log, signal),
-    );
-  });
-  server.addHook('onClose', async () => stop?.());
+  repeatWhileRunning(server, POLL_MS, stop =>
+    deliverDueMail(services, server.log, stop),
+  );
 }

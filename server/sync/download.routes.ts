@@ -3,35 +3,23 @@ import {gunzip} from 'node:zlib';
 import {z} from 'zod';
 import {
   BOOK_PARTS,
-  type BookPart,
   downloadPlanSchema,
   NEXT_PAGE_HEADER,
   pullQuerySchema,
 } from '../../models/sync';
-import type {User} from '../../models/user';
-import {EVERYONE, isManager} from '../../rules/access';
 import type {HttpServer} from '../http/http-server';
-import type {LogQuery} from '../records/record-store';
 import type {CoreServices} from '../services';
 import {cursorOf, stampOf} from './cursor';
 import {checkEpoch} from './epoch';
-import {audiencesFor} from './log-pages';
-import {ReadyPages} from './ready-pages';
-
-function readersOf(part: BookPart, user: User): Omit<LogQuery, 'after'> {
-  if (part === 'common') {
-    return {audiences: [EVERYONE]};
-  }
-  return isManager(user) ? {except: EVERYONE} : {audiences: [user.id]};
-}
+import {audiencesFor, readersOf} from './log-pages';
+import type {ReadyPages} from './ready-pages';
 
 /** The app's faster way to a first sync. A pull with no cursor gives the same records. */
 export function downloadRoutes(
   server: HttpServer,
   services: CoreServices,
+  pages: ReadyPages,
 ): void {
-  const pages = new ReadyPages();
-
   server.get(
     '/sync/book',
     {

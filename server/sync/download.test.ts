@@ -1,8 +1,13 @@
 import {makeLargeBook} from '../../dev/large-book';
+import {injectedFetch} from '../../dev/stand-ins/injected-fetch';
+import {ApiClient} from '../../dev/testing/api-client';
 import {aProduct, put, remove} from '../../dev/testing/builders';
 import {BOTH_STORES} from '../../dev/testing/postgres-server';
 import {addSmallCompany} from '../../dev/testing/small-company';
 import {Tablet} from '../../dev/testing/tablet';
+import {buildCoreServer} from '../core-app';
+import {pagePreparer} from './prepare-pages';
+import {ReadyPages} from './ready-pages';
 
 const FUTURE = '2999-01-01T00:00:00.000Z';
 const asText = records =>
@@ -65,6 +70,32 @@ describe.each(BOTH_STORES)('a download from scratch on %s', (_, start) => {
       book.products[0].sku,
     );
     await expectSameAsPull(rep, await Tablet.of(rep));
+  });
+
+  test('is made ready after many changes, once they have stopped', async () => {
+    const pages = new ReadyPages();
+    const made = jest.spyOn(pages, 'get');
+    const step = pagePreparer(server.services.records, pages);
+    await step();
+    await manager.store([put('products', aProduct(line))]);
+    await step();
+    expect(made).not.toHaveBeenCalled();
+    await step();
+    const ready = await Promise.all(made.mock.results.map(it => it.value));
+
+    made.mockClear();
+    await step();
+    expect(made).not.toHaveBeenCalled();
+    const http = await buildCoreServer(server.services, {}, pages);
+    const endpoint = {url: server.url, fetch: injectedFetch(http)};
+    for (const {token, user} of [manager, rep, otherRep]) {
+      const tablet = await Tablet.of(new ApiClient(endpoint, token, user));
+      expect(await tablet.sync()).toBe(true);
+    }
+    await http.close();
+    const served = await Promise.all(made.mock.results.map(it => it.value));
+    expect(new Set([...ready, ...served]).size).toBe(ready.length);
+    expect(new Set(served).size).toBe(ready.length);
   });
 
   test('goes on where it was cut off, and catches up with what changed meanwhile', async () => {

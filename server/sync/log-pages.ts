@@ -5,7 +5,7 @@ import {
   type RecordOf,
   weightOf,
 } from '../../models/entities';
-import type {Delta} from '../../models/sync';
+import type {BookPart, Delta} from '../../models/sync';
 import type {User} from '../../models/user';
 import {
   decidingCustomers,
@@ -19,6 +19,13 @@ import type {LogEntry, LogQuery, Snapshot} from '../records/record-store';
 /** The parts of the change log that a user reads. */
 export const audiencesFor = (user: User): LogQuery['audiences'] =>
   isManager(user) ? undefined : [EVERYONE, user.id];
+
+export function readersOf(part: BookPart, user: User): Omit<LogQuery, 'after'> {
+  if (part === 'common') {
+    return {audiences: [EVERYONE]};
+  }
+  return isManager(user) ? {except: EVERYONE} : {audiences: [user.id]};
+}
 
 export interface LogPage {
   entries: LogEntry[];

@@ -1,0 +1,74 @@
+import {BOOK_PARTS, type BookPart} from '../../models/sync';
+import type {User} from '../../models/user';
+import type {HttpServer} from '../http/http-server';
+import type {RecordStore} from '../records/record-store';
+import {repeatWhileRunning} from '../repeat';
+import {readersOf} from './log-pages';
+import type {ReadyPages} from './ready-pages';
+
+const POLL_MS = 2000;
+/** Fewer changes than this are packed while a device waits, without its noticing. */
+const MANY_CHANGES = 1000;
+
+/** Each run of pages once, with someone who may read it. */
+const distinctRuns = (users: User[]): Iterable<[BookPart, User]> =>
+  new Map(
+    BOOK_PARTS.flatMap(part =>
+      users.map((user): [string, [BookPart, User]] => [
+        JSON.stringify(readersOf(part, user)),
+        [part, user],
+      ]),
+    ),
+  ).values();
+
+async function prepareAll(
+  records: RecordStore,
+  pages: ReadyPages,
+  stop?: AbortSignal,
+): Promise<void> {
+  const users = await records.read(snapshot =>
+    snapshot.find('users', 'active', ['true']),
+  );
+  for (const [part, user] of distinctRuns(users)) {
+    let page = {last: 0n, hasMore: true};
+    while (page.hasMore && !stop?.aborted) {
+      const query = {after: page.last, ...readersOf(part, user)};
+      page = await records.read(async snapshot =>
+        pages.get(snapshot, user, await snapshot.epoch(), query),
+      );
+    }
+  }
+}
+
+/** A step that makes everyone's pages if much has changed, and nothing since the step before. */
+export function pagePreparer(
+  records: RecordStore,
+  pages: ReadyPages,
+): (stop?: AbortSignal) => Promise<void> {
+  let prepared = 0n;
+  let seen: bigint | undefined;
+  return async stop => {
+    const isDue = await records.read(async snapshot => {
+      const before = seen;
+      seen = await snapshot.lastStamp();
+      return (
+        seen === before &&
+        (await snapshot.readLog({after: prepared}, MANY_CHANGES)).length ===
+          MANY_CHANGES
+      );
+    });
+    if (isDue) {
+      await prepareAll(records, pages, stop);
+      prepared = seen ?? prepared;
+    }
+  };
+}
+
+/** After a start or an import, so that the first device to sync waits no longer than the second. */
+export function keepPagesReady(
+  server: HttpServer,
+  records: RecordStore,
+  pages: ReadyPages,
+): void {
+  repeatWhileRunning(server, POLL_MS, pagePreparer(records, pages));
+}
