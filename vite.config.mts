@@ -32,7 +32,7 @@ export default defineConfig({
       },
       workbox: {
         clientsClaim: true,
-        globPatterns: ['**/*.{html,js,css,ttf,wasm,svg,png}'],
+        globPatterns: ['**/*.{html,js,json,css,ttf,wasm,svg,png}'],
         maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
         navigateFallbackAllowlist: [/^\/(\?.*)?$/, /^\/app(\/|$)/],
       },

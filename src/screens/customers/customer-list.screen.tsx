@@ -20,6 +20,7 @@ import {selectVisits} from '../../features/trip/trip.selectors';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector, useRecord} from '../../hooks/useStore';
 import {TripPlanner} from '../map/components/TripPlanner';
+import {useTiles} from '../map/useTiles';
 import {CUSTOMER_CARD_HEIGHT, CustomerCard} from './components/CustomerCard';
 import {CustomerPane} from './components/CustomerPane';
 import {CustomerSheet} from './components/CustomerSheet';
@@ -35,6 +36,7 @@ export function CustomerListScreen({
   const chosen = useRecord('customers', route.params?.chosenId);
   const stopCount = useAppSelector(state => selectVisits(state).length);
   const view = route.params?.view;
+  const tiles = useTiles(view !== undefined);
   const [query, setQuery] = useState('');
   const [isAdding, setAdding] = useState(false);
   const search = useMemo(
@@ -108,6 +110,7 @@ export function CustomerListScreen({
       }>
       {view ? (
         <TripPlanner
+          tiles={tiles}
           search={search}
           showsTrip={view === 'trip'}
           head={head}

@@ -1,30 +1,25 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Skeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
-import {useDevice} from '../../../context/device.context';
 import {useTheme} from '../../../context/theme.context';
 import type {Size} from '../../../features/map/camera';
-import type {TileSet} from '../../../features/map/tiles';
 import {RADII} from '../../../utils/theme';
+import type {Tiles} from '../useTiles';
 import {MapCanvas, type MapCanvasProps} from './MapCanvas';
 
 /** Fills its parent with the map, once the tiles are loaded. A `remark` stands in its corner. */
 export function CustomerMap({
+  tiles,
   remark,
   ...canvas
-}: MapCanvasProps & {remark?: string}): ReactElement {
+}: MapCanvasProps & {tiles: Tiles; remark?: string}): ReactElement {
   const {t} = useTranslation();
-  const {loadTiles} = useDevice();
   const backgroundColor = useTheme().colors.page;
   const [size, setSize] = useState<Size>();
-  const [tiles, setTiles] = useState<TileSet | 'failed'>();
-  useEffect(() => {
-    loadTiles().then(setTiles, () => setTiles('failed'));
-  }, [loadTiles]);
 
   function measure({nativeEvent: {layout}}: LayoutChangeEvent): void {
     const {width, height} = layout;

@@ -22,6 +22,7 @@ import {useAppSelector} from '../../../hooks/useStore';
 import {i18n} from '../../../locales';
 import {useFocus} from '../useFocus';
 import {usePosition} from '../usePosition';
+import type {Tiles} from '../useTiles';
 import {CustomerMap} from './CustomerMap';
 import {PinCard} from './PinCard';
 import {TripCandidates} from './TripCandidates';
@@ -33,6 +34,7 @@ export interface Search {
 }
 
 interface TripPlannerProps {
+  tiles: Tiles;
   search: Search;
   /** Lists the trip's stops in place of all customers. */
   showsTrip: boolean;
@@ -51,6 +53,7 @@ function remarkOn({query, found}: Search, pinned: number): string | undefined {
 
 /** The map of customers, with their list or the trip beside it. */
 export function TripPlanner({
+  tiles,
   search,
   showsTrip,
   head,
@@ -107,7 +110,7 @@ export function TripPlanner({
 
   const map = (
     <CustomerMap
-      {...{pins, stops, here, chosenId, focus}}
+      {...{tiles, pins, stops, here, chosenId, focus}}
       remark={
         position.isFinding ? t('trip.locating') : remarkOn(mapped, pins.length)
       }
