@@ -7,6 +7,7 @@ import {
   searchOrders,
   selectOrdersNewestFirst,
 } from '../features/orders/orders.selectors';
+import {selectPurchases} from '../features/orders/reorders';
 import {selectFindProduct} from '../features/orders/scanning';
 import {
   searchProducts,
@@ -21,6 +22,7 @@ const INDEXES: ((state: RootState) => unknown)[] = [
   selectPriceList,
   selectProductsOnSale,
   selectFindProduct,
+  selectPurchases,
   createBookSelector([selectProductsOnSale], all => searchProducts(all, '?')),
   createBookSelector([selectCustomersByName], all => searchCustomers(all, '?')),
   createBookSelector([selectOrdersNewestFirst], all => searchOrders(all, '?')),

@@ -144,6 +144,8 @@ export const ProductBrowser = memo(function Browser({
         {...grid}
         initialNumToRender={Math.ceil(FIRST_DRAWN / grid.columns)}
         maxToRenderPerBatch={2}
+        // Every mounted row is drawn again for another buyer.
+        windowSize={2}
         renderRow={renderRow}
         empty={<NoMatches />}
       />

@@ -1,11 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
-import {type ReactElement, type ReactNode, useEffect, useMemo} from 'react';
+import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {useDevice} from '../../../context/device.context';
 import {ScanContext, type ScanTaker} from '../../../context/scan.context';
 import {selectFindProduct} from '../../../features/orders/scanning';
 import {useAppStore} from '../../../hooks/useStore';
-
-const INDEX_AFTER_MS = 300;
 
 interface HandheldScansProps {
   onCode: (code: string) => void;
@@ -20,12 +18,6 @@ export function HandheldScans({
   const {Handheld} = useDevice().scanning;
   const isOnTop = useIsFocused();
   const store = useAppStore();
-  // Indexing the codes should delay neither the screen nor the first scan.
-  useEffect(() => {
-    const index = (): unknown => selectFindProduct(store.getState());
-    const timer = setTimeout(index, INDEX_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [store]);
   const taker = useMemo(
     (): ScanTaker => ({
       isKnown: code => Boolean(selectFindProduct(store.getState())(code)),
