@@ -8,6 +8,7 @@ import {
   type Point,
   rightOf,
 } from './boxes';
+import {clamp} from './clamp';
 
 // Everything here is measured in shares of the page, from 0 to 1.
 
@@ -16,7 +17,7 @@ const SMALLEST_SIDE = 0.015;
 
 /** Finer than a pixel of any page, and short to store. */
 const tidy = (share: number, most: number = 1): number =>
-  Math.round(Math.min(Math.max(share, 0), most) * 10_000) / 10_000;
+  Math.round(clamp(share, 0, most) * 10_000) / 10_000;
 
 /** Slides a box back onto the page, keeping its size. */
 function keepOnPage(box: Box): Box {

@@ -1,9 +1,10 @@
 import {SIGNATURE_BOX, signatureSchema} from '../models/order';
+import {clamp} from './clamp';
 
 const LONGEST_PATH = signatureSchema.shape.path.maxLength ?? Infinity;
 
 const within = (value: number, most: number): number =>
-  Math.min(Math.max(Math.round(value), 0), most);
+  clamp(Math.round(value), 0, most);
 
 /** A signature's path after the pen moved. Wherever it goes and for however long, the server takes the result. */
 export function withPenAt(

@@ -6,6 +6,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import {clamp} from '../../rules/clamp';
 import {SIZES} from '../utils/theme';
 import {LARGEST_FONT_SCALE} from './Text';
 
@@ -38,7 +39,7 @@ export function List<Item>({
   ...props
 }: ListProps<Item>): ReactElement {
   const {fontScale} = useWindowDimensions();
-  const scale = Math.min(Math.max(fontScale, 1), LARGEST_FONT_SCALE);
+  const scale = clamp(fontScale, 1, LARGEST_FONT_SCALE);
   const height = rowHeight && Math.ceil(rowHeight * scale) + GAP;
   const renderItem = useCallback(
     ({item}: {item: Item}) => (

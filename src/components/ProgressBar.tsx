@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {clamp} from '../../rules/clamp';
 import {useTheme} from '../context/theme.context';
 import type {Accent} from '../utils/theme';
 
@@ -16,7 +17,7 @@ export function ProgressBar({
   accent = 'primary',
 }: ProgressBarProps): ReactElement {
   const {colors} = useTheme();
-  const percent = Math.floor(Math.min(Math.max(share, 0), 1) * 100);
+  const percent = Math.floor(clamp(share, 0, 1) * 100);
   return (
     <View
       role="progressbar"

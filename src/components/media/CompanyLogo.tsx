@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {clamp} from '../../../rules/clamp';
 import {PALETTES, RADII} from '../../utils/theme';
-import {clamp} from '../../utils/clamp';
 import {Picture} from './Picture';
 
 const HEIGHT = 68;

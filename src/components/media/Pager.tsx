@@ -17,7 +17,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import type {Dimensions} from '../../../models/media';
-import {clamp} from '../../utils/clamp';
+import {clamp} from '../../../rules/clamp';
 import {DragGuard, DragGuardContext} from './drag-guard';
 import {PageContext, type PageSetting} from './pager.context';
 

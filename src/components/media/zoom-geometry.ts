@@ -1,6 +1,6 @@
 import type {Dimensions} from '../../../models/media';
 import type {Point} from '../../../rules/boxes';
-import {clamp} from '../../utils/clamp';
+import {clamp} from '../../../rules/clamp';
 
 export const LARGEST_SCALE = 5;
 

@@ -1,4 +1,5 @@
 import type {LatLng, Region} from 'react-native-maps';
+import {clamp} from '../../../rules/clamp';
 import {
   boxInView,
   type Camera,
@@ -12,7 +13,7 @@ import {
 export function toLatLng(point: Point): LatLng {
   const {lat, lng} = unproject(point);
   // A tile's overlap reaches past the date line, where MapKit takes no coordinate.
-  return {latitude: lat, longitude: Math.min(Math.max(lng, -180), 180)};
+  return {latitude: lat, longitude: clamp(lng, -180, 180)};
 }
 
 export function regionOf(camera: Camera, size: Size): Region {

@@ -1,5 +1,5 @@
 import type {Coordinates} from '../../../models/coordinates';
-import {clamp} from '../../utils/clamp';
+import {clamp} from '../../../rules/clamp';
 
 /** On the Web Mercator square, from 0 to 1; or, where said, in points on the screen. */
 export interface Point {

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import type {Catalog} from '../../../models/catalog';
 import type {RootRoutes} from '../../../models/navigation';
+import {clamp} from '../../../rules/clamp';
 import {type Spread, spreadsOf} from '../../../rules/spreads';
 import {IconButton} from '../../components/Button';
 import {DragSurface} from '../../components/DragSurface';
@@ -54,7 +55,7 @@ function Viewer({
     () => spreadsOf(shapes, isLandscape),
     [shapes, isLandscape],
   );
-  const pageIndex = Math.min(Math.max(wanted, 0), pages.length - 1);
+  const pageIndex = clamp(wanted, 0, pages.length - 1);
   const spreadIndex = spreads.findIndex(spread => spread.includes(pageIndex));
   const spreadAt = (index: number): Spread => spreads[index] ?? [0];
 

@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {FieldValues} from 'react-hook-form';
+import type {FieldValues, Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {Entity} from '../../../../models/entities';
 import {Button} from '../../../components/Button';
+import {FormSwitch} from '../../../components/forms/FormFields';
 import {FormSheet} from '../../../components/forms/FormSheet';
 import {Notice} from '../../../components/Notice';
 import {selectEntry} from '../../../features/records/records.selectors';
@@ -19,9 +20,11 @@ export function RecordSheet<
   form: RecordForm<E, Values>;
   /** What the record is called when asking whether to delete it. Without one it has no Delete. */
   name?: string;
+  /** What being inactive means. With one, a saved record has the Active switch. */
+  activeHint?: string;
   children: ReactNode;
 }): ReactElement {
-  const {title, form, name, children} = props;
+  const {title, form, name, activeHint, children} = props;
   const {entity, record, onClose} = form;
   const {t} = useTranslation();
   const remove = useRemoval(entity);
@@ -50,6 +53,14 @@ export function RecordSheet<
         />
       )}
       {children}
+      {record && activeHint && (
+        <FormSwitch
+          form={form}
+          name={'active' as Path<Values>}
+          label={t('admin.active')}
+          hint={activeHint}
+        />
+      )}
     </FormSheet>
   );
 }

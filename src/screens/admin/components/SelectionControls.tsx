@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {IconButton} from '../../../components/Button';
 import {Checkbox} from '../../../components/Checkbox';
 import {Text} from '../../../components/Text';
-import type {Selection} from '../hooks/useSelection';
+import type {Selection} from '../../../hooks/useSelection';
 
 /** Ticks one named record, or with no name all of `items`. */
 export function SelectionBox(props: {

@@ -8,6 +8,7 @@ import {
   searchCustomers,
   selectCustomersByName,
 } from '../../../features/customers/customers.selectors';
+import {useSelection} from '../../../hooks/useSelection';
 import {useAppSelector} from '../../../hooks/useStore';
 import {CustomerSheet} from '../../customers/components/CustomerSheet';
 import {describeCustomer} from '../../customers/describe-customer';
@@ -21,7 +22,6 @@ import {SelectionBar, SelectionBox} from '../components/SelectionControls';
 import {useChosen} from '../hooks/useChosen';
 import {ACTIVITY_FILTERS} from '../hooks/useFinder';
 import {groupNamer, useByRep} from '../hooks/useGroupings';
-import {useSelection} from '../hooks/useSelection';
 
 function columnsOf(
   t: TFunction,

@@ -10,10 +10,10 @@ import {
 } from '../../../features/admin/desk.selectors';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {useMoney} from '../../../hooks/useMoney';
+import type {Selection} from '../../../hooks/useSelection';
 import {useAppSelector} from '../../../hooks/useStore';
 import {AssignButton} from '../components/AssignButton';
 import {SelectionBar} from '../components/SelectionControls';
-import type {Selection} from '../hooks/useSelection';
 
 /** Assigns or accepts all the ticked orders at once. */
 export function BulkDecisions({

@@ -8,13 +8,13 @@ import {EmptyState, NoMatches} from '../../../components/EmptyState';
 import {FootBar} from '../../../components/FootBar';
 import {List} from '../../../components/List';
 import {Text} from '../../../components/Text';
+import {useSelection} from '../../../hooks/useSelection';
 import {useAdminNavigation} from '../../../navigations/admin.routes';
 import {ORDER_CARD_HEIGHT, OrderCard} from '../../orders/components/OrderCard';
 import {HandOverCard} from '../../spreadsheets/components/HandOverCard';
 import {SelectionBox} from '../components/SelectionControls';
 import type {Finder} from '../hooks/useFinder';
 import {groupNamer, useByRep} from '../hooks/useGroupings';
-import {useSelection} from '../hooks/useSelection';
 import {BulkDecisions} from './BulkDecisions';
 
 interface DeskListProps {

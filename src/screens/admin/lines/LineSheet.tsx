@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {FieldRow} from '../../../components/fields/FieldFrame';
 import {
   FormDecimal,
-  FormSwitch,
   FormText,
   FormWholeNumber,
 } from '../../../components/forms/FormFields';
@@ -29,7 +28,8 @@ export function LineSheet(
     <RecordSheet
       title={t(record ? 'admin.lines.edit' : 'admin.lines.add')}
       form={form}
-      name={record?.name}>
+      name={record?.name}
+      activeHint={t('admin.lines.activeHint')}>
       <FormText
         form={form}
         name="name"
@@ -53,14 +53,6 @@ export function LineSheet(
       <Text variant="small" tone="muted" className="pl-1">
         {t('admin.lines.minimumsHint')}
       </Text>
-      {record && (
-        <FormSwitch
-          form={form}
-          name="active"
-          label={t('admin.active')}
-          hint={t('admin.lines.activeHint')}
-        />
-      )}
     </RecordSheet>
   );
 }

@@ -5,7 +5,6 @@ import {CODE_TYPING} from '../../../components/fields/TextField';
 import {Bound} from '../../../components/forms/Bound';
 import {
   FormDecimal,
-  FormSwitch,
   FormText,
   FormWholeNumber,
 } from '../../../components/forms/FormFields';
@@ -46,7 +45,8 @@ export function ProductSheet({
     <RecordSheet
       title={t(record ? 'admin.products.edit' : 'admin.products.add')}
       form={form}
-      name={record?.name}>
+      name={record?.name}
+      activeHint={t('admin.products.activeHint')}>
       <FormText
         form={form}
         name="name"
@@ -108,14 +108,6 @@ export function ProductSheet({
       <Bound form={form} name="videoUrl">
         {field => <VideoField {...field} label={t('media.video')} />}
       </Bound>
-      {record && (
-        <FormSwitch
-          form={form}
-          name="active"
-          label={t('admin.active')}
-          hint={t('admin.products.activeHint')}
-        />
-      )}
     </RecordSheet>
   );
 }

@@ -6,7 +6,6 @@ import {Bound} from '../../../components/forms/Bound';
 import {
   FormDate,
   FormDecimal,
-  FormSwitch,
   FormText,
 } from '../../../components/forms/FormFields';
 import {useToday} from '../../../hooks/useToday';
@@ -42,7 +41,8 @@ export function PromotionSheet(
     <RecordSheet
       title={t(record ? 'admin.promotions.edit' : 'admin.promotions.add')}
       form={form}
-      name={record?.name}>
+      name={record?.name}
+      activeHint={t('admin.promotions.activeHint')}>
       <FieldRow>
         <FormText
           form={form}
@@ -91,14 +91,6 @@ export function PromotionSheet(
           />
         )}
       </Bound>
-      {record && (
-        <FormSwitch
-          form={form}
-          name="active"
-          label={t('admin.active')}
-          hint={t('admin.promotions.activeHint')}
-        />
-      )}
     </RecordSheet>
   );
 }

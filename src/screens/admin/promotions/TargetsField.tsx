@@ -8,8 +8,8 @@ import {
   type FieldProps,
 } from '../../../components/fields/FieldFrame';
 import {PickerSheet, type PickerSource} from '../../../components/PickerSheet';
+import {useSelection} from '../../../hooks/useSelection';
 import {FilterChip, type Grouping} from '../components/FilterChip';
-import {useSelection} from '../hooks/useSelection';
 
 interface TargetsFieldProps<Item> extends FieldProps<string[]> {
   entity: 'products' | 'customers';

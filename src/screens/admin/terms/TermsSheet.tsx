@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {FieldRow} from '../../../components/fields/FieldFrame';
 import {
   FormDecimal,
-  FormSwitch,
   FormText,
   FormWholeNumber,
 } from '../../../components/forms/FormFields';
@@ -25,7 +24,8 @@ export function TermsSheet(
     <RecordSheet
       title={t(record ? 'admin.terms.edit' : 'admin.terms.add')}
       form={form}
-      name={record?.label}>
+      name={record?.label}
+      activeHint={t('admin.terms.activeHint')}>
       <FormText
         form={form}
         name="label"
@@ -48,14 +48,6 @@ export function TermsSheet(
           selectTextOnFocus
         />
       </FieldRow>
-      {record && (
-        <FormSwitch
-          form={form}
-          name="active"
-          label={t('admin.active')}
-          hint={t('admin.terms.activeHint')}
-        />
-      )}
     </RecordSheet>
   );
 }

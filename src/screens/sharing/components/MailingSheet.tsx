@@ -16,6 +16,7 @@ import {
   selectContactsOf,
 } from '../../../features/customers/customers.selectors';
 import {useSchemaForm} from '../../../hooks/useSchemaForm';
+import {useSelection} from '../../../hooks/useSelection';
 import {useAppDispatch, useAppStore} from '../../../hooks/useStore';
 import {messageFormSchema} from '../send.validation';
 import {useSending} from '../useSending';
@@ -94,17 +95,8 @@ export function MailingSheet({
 }: MailingSheetProps): ReactElement {
   const {t} = useTranslation();
   const {recipients, unreachable} = useRecipients(promotion);
-  const [tickedIds, setTickedIds] = useState<ReadonlySet<string>>(new Set());
+  const {ids: tickedIds, hasAll, toggle} = useSelection();
   const [isWriting, setWriting] = useState(false);
-  const areTicked = (some: readonly Recipient[]): boolean =>
-    some.length > 0 && some.every(({id}) => tickedIds.has(id));
-
-  function toggle(some: readonly Recipient[]): void {
-    const ids = new Set(tickedIds);
-    const isClearing = areTicked(some);
-    some.forEach(({id}) => (isClearing ? ids.delete(id) : ids.add(id)));
-    setTickedIds(ids);
-  }
 
   const renderFooter = (found: readonly Recipient[]): ReactElement => (
     <View className="flex-1 gap-3">
@@ -116,7 +108,7 @@ export function MailingSheet({
       <View className="flex-row gap-3">
         <Button
           label={t(
-            `repPromotions.${areTicked(found) ? 'chooseNone' : 'chooseAll'}`,
+            `repPromotions.${hasAll(found) ? 'chooseNone' : 'chooseAll'}`,
           )}
           kind="tinted"
           disabled={found.length === 0}
