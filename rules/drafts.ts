@@ -5,6 +5,7 @@ import {pricingDay} from './order-date';
 import {type CopySources, withFreshCopies} from './order-copy';
 import type {PriceList, Sale} from './price-list';
 import {priceRows, totalsOf, type WantedRow} from './pricing';
+import {roundUpToCase} from './quantities';
 
 /** A draft while it is being changed, before its rows are priced again. */
 export type UnpricedDraft = Omit<Order, 'lines'> & {lines: WantedRow[]};
@@ -77,10 +78,16 @@ export const orderFromQuote = (origin: DraftOrigin, quote: Order): Order => ({
   sourceQuoteId: quote.id,
 });
 
-export const quantityOn = (
+const quantityOn = (
   draft: Pick<UnpricedDraft, 'lines'>,
   productId: string,
 ): number => draft.lines.find(row => row.productId === productId)?.qty ?? 0;
+
+/** In today's cases, as the editor shows it. */
+export const quantityInCases = (
+  draft: UnpricedDraft | undefined,
+  {id, casePack}: Product,
+): number => (draft ? roundUpToCase(quantityOn(draft, id), casePack) : 0);
 
 export const withoutRow = (
   draft: UnpricedDraft,
@@ -142,7 +149,7 @@ export const withUnitsAdded = (
   product: Product,
   units: number,
 ): UnpricedDraft =>
-  withQuantity(draft, product, quantityOn(draft, product.id) + units);
+  withQuantity(draft, product, quantityInCases(draft, product) + units);
 
 export const withRowNote = (
   draft: UnpricedDraft,

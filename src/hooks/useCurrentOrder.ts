@@ -1,10 +1,9 @@
 import {useCallback, useMemo} from 'react';
 import type {Order} from '../../models/order';
 import type {Product} from '../../models/product';
-import {quantityOn, reprice, withQuantity} from '../../rules/drafts';
+import {quantityInCases, reprice, withQuantity} from '../../rules/drafts';
 import {pricingDay} from '../../rules/order-date';
 import type {Sale} from '../../rules/price-list';
-import {roundUpToCase} from '../../rules/quantities';
 import {selectCurrentDraft} from '../features/orders/orders.selectors';
 import {editDraft} from '../features/orders/orders.thunks';
 import {selectPriceList} from '../features/products/products.selectors';
@@ -29,14 +28,8 @@ export function useCurrentSale(): Sale {
   return useMemo(() => ({customerId, day}), [customerId, day]);
 }
 
-/** In today's cases, as the editor shows it. */
-export const useQuantityOnOrder = ({id, casePack}: Product): number =>
-  useAppSelector(state =>
-    roundUpToCase(
-      quantityOn(selectCurrentDraft(state) ?? {lines: []}, id),
-      casePack,
-    ),
-  );
+export const useQuantityOnOrder = (product: Product): number =>
+  useAppSelector(state => quantityInCases(selectCurrentDraft(state), product));
 
 export function useSetQuantity(
   orderId: string,

@@ -1,5 +1,5 @@
 import type {Product} from '../../../models/product';
-import {quantityOn, withQuantity} from '../../../rules/drafts';
+import {quantityInCases, withQuantity} from '../../../rules/drafts';
 import {isOnSale} from '../../../rules/price-list';
 import {roundUpToCase} from '../../../rules/quantities';
 import {indexCodes} from '../../../rules/scanning';
@@ -43,7 +43,7 @@ export const scanCode =
       return {outcome: 'noOrder', product};
     }
     const {id: orderId} = current;
-    const qtyBefore = quantityOn(current, product.id);
+    const qtyBefore = quantityInCases(current, product);
     const qty = roundUpToCase(qtyBefore + 1, product.casePack);
     await dispatch(
       editDraft(orderId, draft => withQuantity(draft, product, qty)),

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 import type {Hotspot} from '../../../../models/catalog';
-import {quantityOn} from '../../../../rules/drafts';
+import {quantityInCases} from '../../../../rules/drafts';
 import {largestFirst} from '../../../../rules/hotspots';
 import {isOnSale} from '../../../../rules/price-list';
 import {Icon} from '../../../components/Icon';
@@ -69,7 +69,7 @@ export function Hotspots({
       ? {
           ...spot,
           name: product.name,
-          qty: draft ? quantityOn(draft, product.id) : 0,
+          qty: quantityInCases(draft, product),
         }
       : [];
   });
