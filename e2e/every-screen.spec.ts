@@ -1,7 +1,7 @@
 import {addLongCompany} from '../dev/testing/long-company';
 import {en} from '../src/locales/en';
 import {PHONE} from './support/app';
-import {saveForm} from './support/console';
+import {openSection, saveForm} from './support/console';
 import {expect, test} from './support/fixtures';
 
 const RAW_ID = /[\da-f]{8}-[\da-f]{4}-/;
@@ -90,6 +90,30 @@ test('every screen is finished on a German phone, with long names and large sums
   await app.page.goto(company.buyerUrl);
   await expect(app.page.getByText('View basket')).toBeVisible();
   await expectFinished(app);
+});
+
+test('in the wide console the browser’s Back steps through sections, and the header’s leaves', async ({
+  company,
+  manager,
+  openApp,
+}) => {
+  const app = await openApp(manager);
+  const {page} = app;
+  await openSection(app, 'Products');
+  await app.role('tab', 'People').press('Enter');
+  await expect(app.role('tab', 'People')).toBeFocused();
+  await app.tab('Payment terms');
+  await expect(page).toHaveURL(/admin\/terms$/);
+
+  await page.goBack();
+  await expect(app.text(company.rep.user.name)).toBeVisible();
+  await page.goBack();
+  await expect(app.text('Teapot')).toBeVisible();
+  await page.goForward();
+  await expect(app.text(company.rep.user.name)).toBeVisible();
+  await app.tap('Back');
+  await expect(app.role('heading', 'Home')).toBeVisible();
+  await expect(page).toHaveURL(/app\/home$/);
 });
 
 test('on a phone, a link made on a tablet opens its record, and Back leads up from it', async ({

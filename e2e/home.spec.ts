@@ -1,6 +1,7 @@
 import {aCustomer, anOrder, put} from '../dev/testing/builders';
 import {postSheet} from '../dev/testing/spreadsheets';
 import {PHONE} from './support/app';
+import {boxOf, dragFingers} from './support/fingers';
 import {expect, test} from './support/fixtures';
 
 test('acceptance check 11: two orders show as 500.00 for their customer, also after an offline reload', async ({
@@ -93,11 +94,21 @@ test('a manager steps back a year, and from the ranking to one rep’s sales', a
 2,${lastYear}-09-05,FS-1,${otherRep.user.email},TEA-1,8,10
 3,${lastYear - 1}-09-05,FS-1,${otherRep.user.email},TEA-1,10,10`,
   );
-  const app = await openApp(manager);
+  const app = await openApp(manager, {hasTouch: true});
   const sales = app.role('group', 'Sales');
   await app.tab('Year');
   await app.tap('Earlier period');
   await expect(sales).toContainText(`$150.00Up 50% on ${lastYear - 1}`);
+
+  const middleOf = async month => {
+    const {x, y, width} = await boxOf(app.button(new RegExp(`^${month}`)));
+    return {x: x + width / 2, y: y + 10};
+  };
+  await app.button(/^March/).scrollIntoViewIfNeeded();
+  await dragFingers(app.page, [await middleOf('May'), await middleOf('March')]);
+  await expect(app.role('group', '12-month trend')).toContainText(
+    `$70.00March ${lastYear}`,
+  );
 
   await app.tap('Blake Other $80.00');
   await expect(sales).toContainText(`$80.00Down 20% on ${lastYear - 1}`);

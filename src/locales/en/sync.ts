@@ -59,5 +59,5 @@ export const sync = {
   returned_other: '{{count, number}} orders need changes',
   setAside_one: 'A change was not accepted',
   setAside_other: '{{count, number}} changes were not accepted',
-  setAsideMessage: 'Tap the sync badge to see why.',
+  setAsideMessage: 'Open Sync from the menu to see why.',
 };

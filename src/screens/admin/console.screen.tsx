@@ -1,7 +1,8 @@
+import {useNavigationState} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {AdminRoutes, SectionName} from '../../../models/admin-navigation';
+import type {AdminRoutes} from '../../../models/admin-navigation';
 import {Page, Panes} from '../../components/Page';
 import {Screen} from '../../components/shell/Screen';
 import {selectIsSetUp} from '../../features/admin/setup.selectors';
@@ -11,6 +12,7 @@ import {NextStep} from './components/NextStep';
 import {SectionMenu} from './components/SectionMenu';
 import {SectionRail} from './components/SectionRail';
 import {SetupChecklist} from './components/SetupChecklist';
+import {useOpenSection} from './hooks/useOpenSection';
 import {RAIL_WIDTH} from './hooks/useSectionWidth';
 import {SECTIONS} from './sections';
 
@@ -18,7 +20,7 @@ import {SECTIONS} from './sections';
 export function ConsoleScreen({
   route,
   navigation,
-}: NativeStackScreenProps<AdminRoutes, 'Console'>): ReactElement {
+}: NativeStackScreenProps<AdminRoutes, 'Console'>): ReactElement | null {
   const {t} = useTranslation();
   const {isWide} = useLayout();
   const isSetUp = useAppSelector(selectIsSetUp);
@@ -26,10 +28,15 @@ export function ConsoleScreen({
     SECTIONS.find(({name}) => name === route.params?.section) ??
     (isWide && isSetUp ? SECTIONS[0] : undefined);
 
-  const open = (name: SectionName | undefined, chosenId?: string): void =>
-    isWide
-      ? navigation.setParams({section: name, chosenId})
-      : navigation.push('Console', {section: name, chosenId});
+  const open = useOpenSection();
+  const isUnderSection = useNavigationState(
+    ({routes}) =>
+      routes[routes.findIndex(({key}) => key === route.key) + 1]?.name ===
+      'Console',
+  );
+  if (isWide && isUnderSection) {
+    return null;
+  }
 
   // After a link, a reload or turning the tablet, no menu lies under the section.
   const isFirst = navigation.getState().routes[0]?.key === route.key;
@@ -37,6 +44,8 @@ export function ConsoleScreen({
     navigation.setParams(
       route.params?.chosenId ? {chosenId: undefined} : {section: undefined},
     );
+
+  const leave = (): void => navigation.getParent()?.goBack();
 
   const content = section ? (
     <>
@@ -54,7 +63,7 @@ export function ConsoleScreen({
       title={t(
         section && !isWide ? `admin.${section.name}.title` : 'admin.title',
       )}
-      onBack={section && !isWide && isFirst ? goUp : undefined}>
+      onBack={isWide ? leave : section && isFirst ? goUp : undefined}>
       {/* The content keeps its place in the tree, so turning a tablet closes no form. */}
       <Panes
         fixed="start"

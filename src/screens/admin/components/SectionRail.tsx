@@ -30,7 +30,7 @@ export function SectionRail({chosen, onOpen}: SectionRailProps): ReactElement {
         key={name}
         role="tab"
         aria-selected={isChosen}
-        onPress={() => onOpen(name)}
+        onPress={() => isChosen || onOpen(name)}
         style={[
           styles.link,
           isChosen && {backgroundColor: colors.tint.primary},

@@ -1,8 +1,9 @@
-import {Fragment, type ReactElement, useState} from 'react';
+import {Fragment, type ReactElement, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {type GestureResponderEvent, StyleSheet, View} from 'react-native';
 import Svg, {Line, Rect, Text as SvgText} from 'react-native-svg';
 import type {Monthly} from '../../../../models/dashboard';
+import {clamp} from '../../../../rules/clamp';
 import {placeInYear} from '../../../../rules/periods';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -87,7 +88,10 @@ function Bars({trend, chosenIndex, width}: BarsProps): ReactElement {
   );
 }
 
-/** A bar for each month. Touching one shows its amount. */
+const fingerX = ({nativeEvent}: GestureResponderEvent): number =>
+  nativeEvent.touches[0]?.pageX ?? 0;
+
+/** A bar for each month. Touching one shows its amount, and a finger can slide on to its neighbours. */
 export function TrendChart({trend}: {trend: readonly Monthly[]}): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -96,6 +100,12 @@ export function TrendChart({trend}: {trend: readonly Monthly[]}): ReactElement {
   const lastIndex = trend.length - 1;
   const [chosenIndex, setChosenIndex] = useState(lastIndex);
   const chosen = trend[chosenIndex];
+  const touchedAt = useRef(0);
+  function slideFrom(index: number, event: GestureResponderEvent): void {
+    const step = (width - PLOT.left) / trend.length;
+    const months = Math.round((fingerX(event) - touchedAt.current) / step);
+    setChosenIndex(clamp(index + months, 0, lastIndex));
+  }
   return (
     <ChartCard
       title={t('home.trend')}
@@ -126,6 +136,8 @@ export function TrendChart({trend}: {trend: readonly Monthly[]}): ReactElement {
                 amount: money(amount),
               })}
               onPress={() => setChosenIndex(index)}
+              onTouchStart={event => (touchedAt.current = fingerX(event))}
+              onTouchMove={event => slideFrom(index, event)}
               onHoverIn={() => setChosenIndex(index)}
               onHoverOut={() => setChosenIndex(lastIndex)}
               style={[
