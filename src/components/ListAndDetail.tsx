@@ -23,7 +23,7 @@ export function ListAndDetail({
   return (
     <Panes
       fixed="start"
-      width={isWide ? LIST_WIDTH : 0}
+      width={LIST_WIDTH}
       start={(isWide || !detail) && children}
       end={
         detail ||

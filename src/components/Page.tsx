@@ -29,24 +29,25 @@ interface PanesProps {
   width: number;
 }
 
-/** Two panes side by side, for a wide screen. */
-export function Panes({start, end, fixed, width}: PanesProps): ReactElement {
+/** Two panes side by side. Either can be left out, and the other stays mounted, so turning a tablet closes no form. */
+export function Panes({fixed, width, ...panes}: PanesProps): ReactElement {
   const borderColor = useTheme().colors.divider;
+  const areBoth = Boolean(panes.start && panes.end);
+  const renderPane = (side: PanesProps['fixed']): ReactNode =>
+    panes[side] ? (
+      <View
+        style={[
+          areBoth && side === fixed ? {width} : styles.rest,
+          areBoth && side === 'end' && styles.end,
+          {borderColor},
+        ]}>
+        {panes[side]}
+      </View>
+    ) : null;
   return (
     <View className="flex-1 flex-row">
-      <View style={end && fixed === 'start' ? {width} : styles.rest}>
-        {start}
-      </View>
-      {end ? (
-        <View
-          style={[
-            fixed === 'end' ? {width} : styles.rest,
-            start ? styles.end : undefined,
-            {borderColor},
-          ]}>
-          {end}
-        </View>
-      ) : null}
+      {renderPane('start')}
+      {renderPane('end')}
     </View>
   );
 }

@@ -64,10 +64,9 @@ export function ConsoleScreen({
         section && !isWide ? `admin.${section.name}.title` : 'admin.title',
       )}
       onBack={isWide ? leave : section && isFirst ? goUp : undefined}>
-      {/* The content keeps its place in the tree, so turning a tablet closes no form. */}
       <Panes
         fixed="start"
-        width={isWide ? RAIL_WIDTH : 0}
+        width={RAIL_WIDTH}
         start={isWide && <SectionRail chosen={section?.name} onOpen={open} />}
         end={content}
       />

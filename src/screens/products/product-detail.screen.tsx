@@ -1,5 +1,5 @@
 import type {RouteProp} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import type {RootRoutes} from '../../../models/navigation';
@@ -25,14 +25,16 @@ function ProductView({product}: {product: Product}): ReactElement {
   const {width, height} = useWindowDimensions();
   const lines = useAppSelector(selectTable.productLines);
   const side = Math.min(width - 2 * SIZES.pagePadding, height * 0.45);
+  // Kept here, since the gallery moves when the tablet is turned.
+  const [view, onChange] = useState({slide: 0, isFullScreen: false});
+  const gallery = {product, view, onChange};
   const hasGallery = slideCountOf(product) > 0;
+  const isInPage = hasGallery && !view.isFullScreen;
 
   const details = (
     <>
       <Page>
-        {hasGallery && !isWide && (
-          <Gallery product={product} heightInScroll={side} />
-        )}
+        {isInPage && !isWide && <Gallery {...gallery} heightInScroll={side} />}
         <ProductFacts product={product} />
       </Page>
       {isOnSale(product, lines) ? (
@@ -44,15 +46,16 @@ function ProductView({product}: {product: Product}): ReactElement {
       )}
     </>
   );
-  const gallery = (
+  const beside = isInPage && isWide && (
     <View className="flex-1 p-4">
-      <Gallery product={product} />
+      <Gallery {...gallery} />
     </View>
   );
-  return hasGallery && isWide ? (
-    <Panes start={gallery} end={details} fixed="end" width={460} />
-  ) : (
-    details
+  return (
+    <>
+      <Panes start={beside} end={details} fixed="end" width={460} />
+      {hasGallery && view.isFullScreen && <Gallery {...gallery} />}
+    </>
   );
 }
 

@@ -69,9 +69,7 @@ export function DeskSection(): ReactElement {
       onNext={next && (() => open(next))}
     />
   );
-  if (detail && !hasTwoPanes) {
-    return detail;
-  }
+  const showsList = hasTwoPanes || !detail;
   const prompt = (
     <EmptyState
       icon="clipboard-text-outline"
@@ -82,20 +80,26 @@ export function DeskSection(): ReactElement {
   );
   return (
     <>
-      <RefusedChanges entity="orders" />
-      <View className="pb-2">{finder.controls}</View>
-      <Divider />
+      {showsList && (
+        <>
+          <RefusedChanges entity="orders" />
+          <View className="pb-2">{finder.controls}</View>
+          <Divider />
+        </>
+      )}
       <Panes
         fixed="start"
         width={LIST_WIDTH}
         start={
-          <DeskList
-            finder={finder}
-            chosenId={chosen?.id}
-            onOpen={hasTwoPanes ? open : openOver}
-          />
+          showsList && (
+            <DeskList
+              finder={finder}
+              chosenId={chosen?.id}
+              onOpen={hasTwoPanes ? open : openOver}
+            />
+          )
         }
-        end={hasTwoPanes && (detail ?? (finder.found.length > 0 && prompt))}
+        end={detail ?? (hasTwoPanes && finder.found.length > 0 && prompt)}
       />
     </>
   );

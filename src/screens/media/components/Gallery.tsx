@@ -57,22 +57,36 @@ function FullScreen(props: {
   );
 }
 
+export interface GalleryView {
+  slide: number;
+  isFullScreen: boolean;
+}
+
 interface GalleryProps {
   product: Product;
+  view: GalleryView;
+  onChange: (view: GalleryView) => void;
   /** Of the picture, in a page that scrolls. Elsewhere the gallery fills its parent. */
   heightInScroll?: number;
 }
 
 /** A product's pictures, and then its video. */
-export function Gallery({product, heightInScroll}: GalleryProps): ReactElement {
+export function Gallery({
+  product,
+  view,
+  onChange,
+  heightInScroll,
+}: GalleryProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const isFocused = useIsFocused();
-  const [chosen, choose] = useState(0);
-  const [isFullScreen, setFullScreen] = useState(false);
+  const {isFullScreen} = view;
+  const choose = (slide: number): void => onChange({...view, slide});
+  const switchSize = (): void =>
+    onChange({...view, isFullScreen: !isFullScreen});
   const {name, imageUrls, videoUrl} = product;
   const count = slideCountOf(product);
-  const index = Math.min(chosen, count - 1);
+  const index = Math.min(view.slide, count - 1);
   const place = {count, index, onIndexChange: choose};
   const height = isFullScreen ? undefined : heightInScroll;
   const label = t('media.gallery', {name});
@@ -113,31 +127,24 @@ export function Gallery({product, heightInScroll}: GalleryProps): ReactElement {
           isInScroll={height !== undefined}
           takesFocus={isFullScreen}
         />
-        {isFullScreen && (
-          <View style={[styles.corner, {backgroundColor: colors.scrim}]}>
-            <IconButton
-              label={t('common.close')}
-              icon="close"
-              kind="onFill"
-              onPress={() => setFullScreen(false)}
-            />
-          </View>
-        )}
-      </Stage>
-      <View className="flex-row items-center justify-center gap-2">
-        {count > 1 && <GalleryStrip {...place} imageUrls={imageUrls} />}
-        {!isFullScreen && (
+        <View style={[styles.corner, {backgroundColor: colors.scrim}]}>
           <IconButton
-            label={t('media.fullScreen')}
-            icon="arrow-expand"
-            onPress={() => setFullScreen(true)}
+            label={t(isFullScreen ? 'common.close' : 'media.fullScreen')}
+            icon={isFullScreen ? 'close' : 'arrow-expand'}
+            kind="onFill"
+            onPress={switchSize}
           />
-        )}
-      </View>
+        </View>
+      </Stage>
+      {count > 1 && (
+        <View className="flex-row justify-center">
+          <GalleryStrip {...place} imageUrls={imageUrls} />
+        </View>
+      )}
     </View>
   );
   return isFullScreen && isFocused ? (
-    <FullScreen label={label} onClose={() => setFullScreen(false)}>
+    <FullScreen label={label} onClose={switchSize}>
       {gallery}
     </FullScreen>
   ) : (

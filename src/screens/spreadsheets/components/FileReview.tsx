@@ -86,6 +86,7 @@ export function FileReview({
       onChoose={choose}
     />
   );
+  const showsMatcher = matcher && (isWide || view === 'matched');
 
   return (
     <>
@@ -118,11 +119,12 @@ export function FileReview({
         </View>
       )}
       <Divider />
-      {matcher && isWide ? (
-        <Panes fixed="start" width={380} start={matcher} end={outcome} />
-      ) : (
-        (view === 'matched' && matcher) || outcome
-      )}
+      <Panes
+        fixed="start"
+        width={380}
+        start={showsMatcher && matcher}
+        end={(isWide || !showsMatcher) && outcome}
+      />
       <FootBar>
         <ImportActions
           pass={pass}
