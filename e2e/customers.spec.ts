@@ -47,7 +47,7 @@ test('a rep whose edit lost is told, and can send it again', async ({
   await expect(app.text(/Your change was not kept/)).toBeVisible();
   await app.expectAccessible();
   await app.tap('Use my version');
-  await expect(app.text('Everything is synced')).toBeVisible();
+  await expect(app.text('Nothing is waiting to be sent')).toBeVisible();
   expect((await manager.pull()).changes.contacts).toMatchObject([
     {phone: '555-0199'},
   ]);

@@ -51,7 +51,7 @@ const routesOf = ({productId, customerId, catalogId, draftId, orderId}) => ({
   [`order/${orderId}`]: /^Antique chandelier/,
   promotions: /^12,5% off/,
   settings: /^Last sync/,
-  sync: /^Everything is synced/,
+  sync: /^Nothing is waiting to be sent/,
   admin: /^Order desk/,
   'admin/desk': /^Amalgamated/,
   'admin/customers': /^Amalgamated/,

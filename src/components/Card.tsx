@@ -79,6 +79,7 @@ export function Section({title, aside, children}: SectionProps): ReactElement {
           tone="muted"
           role="heading"
           aria-level={2}
+          numberOfLines={2}
           className="shrink">
           {title}
         </Text>

@@ -18,6 +18,7 @@ export interface PickerSource<Item> {
 
 interface PickerSheetProps<Item> extends PickerSource<Item> {
   title: string;
+  searchLabel?: string;
   /** With these, the rows are ticked on and off. */
   tickedIds?: ReadonlySet<string>;
   onPick: (item: Item) => void;
@@ -82,7 +83,7 @@ export function PickerSheet<Item extends {id: string}>(
       footer={footer?.(found, query)}>
       <View className="px-4 pb-1">
         <SearchField
-          label={t('common.search')}
+          label={props.searchLabel ?? t('common.search')}
           value={query}
           onChange={setQuery}
           onEnter={() =>

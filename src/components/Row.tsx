@@ -29,7 +29,9 @@ export function Row({
     <>
       {icon && <IconTile name={icon} accent={accent} />}
       <View className="flex-1">
-        <Text variant="row">{title}</Text>
+        <Text variant="row" numberOfLines={3}>
+          {title}
+        </Text>
         {detail ? (
           <Text variant="small" tone="muted">
             {detail}

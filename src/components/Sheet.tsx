@@ -51,7 +51,7 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
         />
         <KeyboardAvoidingView
           behavior="padding"
@@ -108,6 +108,8 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  // A browser gives it the focus, and would outline the whole window.
+  scrim: {outlineStyle: 'solid', outlineWidth: 0},
   stage: {
     flex: 1,
     alignItems: 'center',

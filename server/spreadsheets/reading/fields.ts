@@ -11,6 +11,7 @@ import {LIMITS} from '../../../models/limits';
 import {productSchema} from '../../../models/product';
 import type {Conventions, SheetColumn} from '../../../models/spreadsheets';
 import {fold} from '../../../rules/search';
+import {shorten} from '../../../rules/shorten';
 import {type Cell, type CellType, counted} from '../files/grid';
 import {readDate} from './dates';
 import {plainNumber, readNumber} from './numbers';
@@ -210,14 +211,10 @@ export type Values = {
 
 const LONGEST_QUOTE = 60;
 
-export function shortened(cell: Cell): string {
-  const letters = [
-    ...String(cell)
+export const shortened = (cell: Cell): string =>
+  shorten(
+    String(cell)
       .slice(0, LONGEST_QUOTE * 4)
       .replace(/\s+/g, ' '),
-  ];
-  return (
-    letters.slice(0, LONGEST_QUOTE).join('') +
-    (letters.length > LONGEST_QUOTE ? '…' : '')
+    LONGEST_QUOTE,
   );
-}

@@ -79,7 +79,7 @@ export function FieldButton({
       <Text
         tone={value ? 'text' : 'muted'}
         numberOfLines={1}
-        className="flex-1">
+        style={styles.value}>
         {value || placeholder}
       </Text>
       <Icon name={icon} tone="muted" />
@@ -118,5 +118,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADII.field,
   },
+  value: {flex: 1, fontSize: 16},
   share: {flexGrow: 1, flexShrink: 1, flexBasis: 190},
 });

@@ -1,11 +1,12 @@
 import {Picker} from '@react-native-picker/picker';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, StyleSheet} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../context/theme.context';
 import {FONTS, RADII, SIZES} from '../../utils/theme';
 import {Button} from '../Button';
 import type {Choice} from '../Chips';
+import {Icon} from '../Icon';
 import {Sheet} from '../Sheet';
 import {FieldButton, FieldFrame, type FieldProps} from './FieldFrame';
 
@@ -62,6 +63,11 @@ export function SelectField(props: SelectFieldProps): ReactElement {
       ) : (
         picker
       )}
+      {Platform.OS === 'web' && (
+        <View style={styles.arrow}>
+          <Icon name="chevron-down" tone="muted" />
+        </View>
+      )}
       {isOpen && (
         <Sheet
           title={label}
@@ -85,11 +91,14 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     height: SIZES.field - 2,
-    marginRight: 10,
-    paddingLeft: 10,
+    ...Platform.select({
+      web: {appearance: 'none', paddingLeft: 14, paddingRight: 44},
+      default: {marginRight: 10, paddingLeft: 10},
+    }),
     borderWidth: 0,
     borderRadius: RADII.field,
     fontFamily: FONTS.medium,
     fontSize: 16,
   },
+  arrow: {position: 'absolute', right: 14, pointerEvents: 'none'},
 });

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useGuardedClose} from '../../hooks/useGuardedClose';
 import type {SchemaForm} from '../../hooks/useSchemaForm';
-import {Button} from '../Button';
+import {Button, type ButtonKind} from '../Button';
 import {Notice} from '../Notice';
 import {Sheet} from '../Sheet';
 import {BusyFieldsContext, useBusyFields} from './held-save';
@@ -13,6 +13,7 @@ interface FormSheetProps<Values extends FieldValues> {
   title: string;
   form: SchemaForm<Values>;
   saveLabel?: string;
+  saveKind?: ButtonKind;
   /** A button beside Save, such as Delete. */
   extraButton?: ReactNode;
   onClose: () => void;
@@ -36,6 +37,7 @@ export function FormSheet<Values extends FieldValues>(
         {extraButton}
         <Button
           label={saveLabel ?? t('common.save')}
+          kind={props.saveKind}
           grow
           isBusy={isSubmitting}
           disabled={busyFields.areAny}

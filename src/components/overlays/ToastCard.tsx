@@ -4,6 +4,7 @@ import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {type ToastContent, useOverlays} from '../../context/overlays.context';
 import {useTheme} from '../../context/theme.context';
+import {useLayout} from '../../hooks/useLayout';
 import {Button, IconButton} from '../Button';
 import {Card} from '../Card';
 import {IconTile} from '../Icon';
@@ -19,6 +20,7 @@ export function ToastCard({
 }: ToastContent): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {isCompact} = useLayout();
   const {toast} = useOverlays();
   const top = useSafeAreaInsets().top + 6;
   const dismiss = (): void => toast(undefined);
@@ -29,7 +31,7 @@ export function ToastCard({
   );
 
   return (
-    <View style={[styles.dock, {top}]}>
+    <View style={[styles.dock, !isCompact && styles.roomy, {top}]}>
       <Card
         role="status"
         style={[
@@ -76,6 +78,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // So does the sync badge, where there is room.
+  roomy: {left: 120, right: 200},
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,8 +12,7 @@ export const business = {
       'A rep sees only their own customers and orders. A manager sees everything, and this console.',
     password: 'Password',
     passwordHint: 'At least 8 characters. They can change it in Settings.',
-    needsConnection: 'This needs a connection',
-    needsConnectionDetail:
+    offlineMessage:
       'A password goes straight to the server and is never kept on this device.',
     setPassword: 'Set a new password',
     setPasswordDetail: 'Signs them out everywhere. Unsynced work is kept.',

@@ -28,8 +28,10 @@ export const admin = {
   review: 'Review',
   select: 'Select {{name}}',
   selectAll: 'Select all',
-  selectFound: 'Select all {{count, number}}',
-  unselectFound: 'Clear these {{count, number}}',
+  selectFound_one: 'Select this one',
+  selectFound_other: 'Select all {{count, number}}',
+  unselectFound_one: 'Clear this one',
+  unselectFound_other: 'Clear these {{count, number}}',
   selected: '{{count, number}} selected',
   setup: {
     title: 'Get started',

@@ -39,8 +39,8 @@ export const catalogEditor = {
   chooseFiles: 'Choose a PDF or page images',
   chooseFilesHint:
     'Files go in the order of their names. A catalog holds {{limit, number}} pages.',
-  needsConnection:
-    'Adding pages needs a connection. Everything else here works offline.',
+  offlineMessage:
+    'Pages are uploaded to the server. Everything else here works offline.',
   uploading: 'Uploading {{name}}',
   reading: 'Reading {{name}}',
   pagesSoFar: '{{pages}} and {{hotspots}} so far',

@@ -21,6 +21,7 @@ export const common = {
   inactive: 'Inactive',
   keepEditing: 'Keep editing',
   loading: 'Loading',
+  needsConnection: 'This needs a connection',
   noMatches: 'Nothing matches',
   noMatchesHint: 'Check the spelling, or try fewer words or another filter.',
   none: 'None',

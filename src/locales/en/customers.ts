@@ -2,6 +2,7 @@ export const customers = {
   title: 'Customers',
   detailTitle: 'Customer',
   search: 'Search name, account or town',
+  find: 'Find the customer',
   emptyTitle: 'No customers yet',
   emptyMessage:
     'Add one here, with or without a connection, or ask a manager to assign you some.',

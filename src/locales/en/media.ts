@@ -53,6 +53,7 @@ export const media = {
     heading: 'Add many photos at once',
     explanation:
       'Name each file after its product’s SKU. A dash can stand for a slash, so MG40-09.jpg is for MG40/09. For more views add a number or a word, as in MG40-09_2.jpg.',
+    offlineMessage: 'Photos are uploaded to the server.',
     choose: 'Choose photos',
     chooseOthers: 'Choose others',
     matched_one: '1 photo matches a product',

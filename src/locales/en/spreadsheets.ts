@@ -13,7 +13,6 @@ export const sheets = {
     xlsx: 'Best for reading and editing. Codes keep their leading zeros.',
     csv: 'Best for other systems. Excel drops leading zeros when it opens a CSV file.',
   },
-  offlineTitle: 'You are offline',
   offlineMessage:
     'Files are read and made by the server. Connect, then try again.',
   columns: {

@@ -39,7 +39,7 @@ export const sync = {
   offlineMessage:
     'Keep working. Everything is saved here and sent as soon as the server can be reached.',
   failedTitle: 'The last sync failed',
-  allSynced: 'Everything is synced',
+  allSynced: 'Nothing is waiting to be sent',
   allSyncedMessage: 'The server has all of your work.',
   waiting: 'Waiting',
   held: 'Waits for a refused change above.',

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import type {Customer} from '../../../models/customer';
 import type {CustomerRoutes} from '../../../models/navigation';
 import {ActionButton} from '../../components/ActionButton';
-import {EmptyState, NoMatches} from '../../components/EmptyState';
+import {NoMatches} from '../../components/EmptyState';
 import {List} from '../../components/List';
 import {ListAndDetail} from '../../components/ListAndDetail';
 import {SearchField} from '../../components/SearchField';
@@ -15,7 +15,6 @@ import {
   searchCustomers,
   selectCustomersByName,
 } from '../../features/customers/customers.selectors';
-import {selectIsManager} from '../../features/session/session.selectors';
 import {selectVisits} from '../../features/trip/trip.selectors';
 import {useLayout} from '../../hooks/useLayout';
 import {useAppSelector, useRecord} from '../../hooks/useStore';
@@ -24,6 +23,7 @@ import {useTiles} from '../map/useTiles';
 import {CUSTOMER_CARD_HEIGHT, CustomerCard} from './components/CustomerCard';
 import {CustomerPane} from './components/CustomerPane';
 import {CustomerSheet} from './components/CustomerSheet';
+import {NoCustomers} from './components/NoCustomers';
 
 export function CustomerListScreen({
   route,
@@ -31,7 +31,6 @@ export function CustomerListScreen({
 }: NativeStackScreenProps<CustomerRoutes, 'CustomerList'>): ReactElement {
   const {t} = useTranslation();
   const {isWide} = useLayout();
-  const isManager = useAppSelector(selectIsManager);
   const customers = useAppSelector(selectCustomersByName);
   const chosen = useRecord('customers', route.params?.chosenId);
   const stopCount = useAppSelector(state => selectVisits(state).length);
@@ -86,18 +85,9 @@ export function CustomerListScreen({
       />
     </View>
   );
+  const add = {label: t('customers.add'), onPress: () => setAdding(true)};
   const empty =
-    customers.length > 0 ? (
-      <NoMatches />
-    ) : (
-      <EmptyState
-        icon="storefront-outline"
-        title={t('customers.emptyTitle')}
-        message={t(
-          isManager ? 'customers.emptyForManager' : 'customers.emptyMessage',
-        )}
-      />
-    );
+    customers.length > 0 ? <NoMatches /> : <NoCustomers action={view && add} />;
 
   return (
     <Screen
@@ -139,11 +129,7 @@ export function CustomerListScreen({
             )}
             empty={empty}
           />
-          <ActionButton
-            actions={[
-              {label: t('customers.add'), onPress: () => setAdding(true)},
-            ]}
-          />
+          <ActionButton actions={[add]} />
         </ListAndDetail>
       )}
       {isAdding && (

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {megabytesAllowed} from '../../../rules/media';
 import {inViewOrder, matcherOfPhotos} from '../../../rules/photo-names';
+import {OfflineNotice} from '../../components/OfflineNotice';
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/shell/Screen';
 import {Text} from '../../components/Text';
@@ -46,6 +47,7 @@ export function PhotosScreen(): ReactElement {
             </Text>
             <Text tone="muted">{t('media.photos.explanation')}</Text>
           </View>
+          <OfflineNotice why={t('media.photos.offlineMessage')} />
           <UploadZone
             label={t('media.photos.choose')}
             hint={t('media.imageHint', {limit: megabytesAllowed('image')})}

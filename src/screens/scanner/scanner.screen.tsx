@@ -32,16 +32,27 @@ export function ScannerScreen(): ReactElement {
   const {t} = useTranslation();
   const {isWide, isCompact} = useLayout();
   const [{count, last}, show] = useReducer(tally, {count: 0});
-  const [typing, setTyping] = useState<{fault?: CameraFault}>();
+  const [typing, setTyping] = useState<{
+    fault?: CameraFault;
+    afterScans?: number;
+  }>();
   const scan = useScan(show);
 
+  // On a phone, the next scan takes the room of the camera's notice.
+  const isFaultShown = !isCompact || typing?.afterScans === count;
   const reader = (
     <View className="m-4 flex-1">
       {typing ? (
-        <CodeEntry fault={typing.fault} onCode={scan} />
+        <CodeEntry
+          fault={isFaultShown ? typing.fault : undefined}
+          onCode={scan}
+        />
       ) : (
         <>
-          <Viewfinder onCode={scan} onFault={fault => setTyping({fault})} />
+          <Viewfinder
+            onCode={scan}
+            onFault={fault => setTyping({fault, afterScans: count})}
+          />
           {last && <Flash key={count} isHit={!wordMiss(last)} />}
         </>
       )}
@@ -56,7 +67,7 @@ export function ScannerScreen(): ReactElement {
   const ModeButton = isCompact ? IconButton : Button;
   const foot = (
     <FootBar>
-      <View className="flex-row flex-wrap justify-between gap-2">
+      <View className="flex-row justify-between gap-2">
         <ModeButton
           label={t(typing ? 'scanner.useCamera' : 'scanner.typeCode')}
           icon={typing ? 'camera-outline' : 'dialpad'}
@@ -64,7 +75,9 @@ export function ScannerScreen(): ReactElement {
           isSmall
           onPress={() => setTyping(typing ? undefined : {})}
         />
-        <CurrentOrderPill isCompact />
+        <View className="shrink">
+          <CurrentOrderPill isCompact />
+        </View>
       </View>
     </FootBar>
   );

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useOverlays} from '../../context/overlays.context';
 import {type Scan, undoScan} from '../../features/orders/scanning';
 import {useAttempt} from '../../hooks/useAttempt';
+import {wordAdded} from '../products/word-added';
 import {useScan} from './useScan';
 import {wordMiss} from './word-miss';
 
@@ -20,10 +21,7 @@ export function useToastedScan(): (code: string) => void {
         } else if (scan.outcome === 'added') {
           const onPress = (): Promise<void> => attempt(undoScan(scan));
           toast({
-            message: t('products.added', {
-              name: scan.product.name,
-              count: scan.qty,
-            }),
+            message: wordAdded(scan.product, scan.qty),
             action: {label: t('common.undo'), onPress},
           });
         }

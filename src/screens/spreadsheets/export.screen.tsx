@@ -11,6 +11,7 @@ import type {RootState} from '../../../store';
 import {Button} from '../../components/Button';
 import {Card, Section} from '../../components/Card';
 import {FootBar} from '../../components/FootBar';
+import {OfflineNotice} from '../../components/OfflineNotice';
 import {Page} from '../../components/Page';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/shell/Screen';
@@ -21,7 +22,6 @@ import {useToday} from '../../hooks/useToday';
 import {useDownload} from './hooks/useDownload';
 import {FormatChoice, KindChoice} from './components/Choices';
 import {HandOverCard} from './components/HandOverCard';
-import {OfflineNotice} from './components/OfflineNotice';
 import {OrderFilterFields} from './components/OrderFilterFields';
 import {kindOf} from './kind-of';
 
@@ -75,7 +75,7 @@ export function ExportScreen({
     <Screen title={t(`sheets.export.titles.${kind}`)}>
       <Page>
         <KindChoice kind={kind} />
-        <OfflineNotice />
+        <OfflineNotice why={t('sheets.offlineMessage')} />
         <Card>
           <Row
             icon="file-export-outline"

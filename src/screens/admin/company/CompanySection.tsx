@@ -12,6 +12,7 @@ import {Page} from '../../../components/Page';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
 import {selectCompany} from '../../../features/records/records.selectors';
+import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
 import {RefusedChanges} from '../components/RefusedChanges';
 import {useChosen} from '../hooks/useChosen';
@@ -26,15 +27,21 @@ function CompanyDetails({
   onEdit: () => void;
 }): ReactElement {
   const {t} = useTranslation();
+  const {isCompact} = useLayout();
   return (
     <Page>
       <View className="flex-row items-center gap-4">
         {company.logoUrl ? (
           <CompanyLogo url={company.logoUrl} />
         ) : (
-          <Avatar name={company.name} size={64} />
+          !isCompact && <Avatar name={company.name} size={64} />
         )}
-        <Text variant="title" role="heading" aria-level={2} className="flex-1">
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={2}
+          numberOfLines={3}
+          className="flex-1">
           {company.name}
         </Text>
         <Button

@@ -35,6 +35,7 @@ export function RejectSheet({
       title={t('admin.desk.rejectTitle', {label})}
       form={form}
       saveLabel={t('admin.desk.reject')}
+      saveKind="dangerFilled"
       onClose={onClose}>
       <FormText
         form={form}

@@ -5,10 +5,8 @@ import {roleSchema, type User} from '../../../../models/user';
 import {FieldRow} from '../../../components/fields/FieldFrame';
 import {EMAIL_TYPING} from '../../../components/fields/TextField';
 import {FormSelect, FormText} from '../../../components/forms/FormFields';
-import {Notice} from '../../../components/Notice';
-import {selectIsOnline} from '../../../features/sync/sync.slice';
+import {OfflineNotice} from '../../../components/OfflineNotice';
 import type {SchemaForm} from '../../../hooks/useSchemaForm';
-import {useAppSelector} from '../../../hooks/useStore';
 
 export function PersonFields<
   Values extends Pick<User, 'name' | 'email' | 'role'>,
@@ -61,7 +59,6 @@ export function PasswordField<Values extends {password: string}>({
   autoFocus?: boolean;
 }): ReactElement {
   const {t} = useTranslation();
-  const isOnline = useAppSelector(selectIsOnline);
   return (
     <>
       <FormText
@@ -73,14 +70,7 @@ export function PasswordField<Values extends {password: string}>({
         autoFocus={autoFocus}
         secureTextEntry
       />
-      {!isOnline && (
-        <Notice
-          accent="warning"
-          icon="cloud-off-outline"
-          title={t('admin.people.needsConnection')}
-          details={[t('admin.people.needsConnectionDetail')]}
-        />
-      )}
+      <OfflineNotice why={t('admin.people.offlineMessage')} />
     </>
   );
 }

@@ -36,7 +36,7 @@ function PhaseBadge({promotion}: {promotion: Promotion}): ReactElement | null {
     return <Badge label={t('admin.promotions.ended')} />;
   }
   return promotion.active ? (
-    <Badge label={t('admin.promotions.upcoming')} accent="primary" />
+    <Badge label={t('admin.promotions.upcoming')} accent="warning" />
   ) : null;
 }
 

@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LIMITS} from '../../../../models/limits';
-import {Notice} from '../../../components/Notice';
+import {OfflineNotice} from '../../../components/OfflineNotice';
 import {UploadZone} from '../../../components/UploadZone';
 import type {PickedFile} from '../../../device/exchange';
-import {selectIsOnline} from '../../../features/sync/sync.slice';
-import {useAppSelector} from '../../../hooks/useStore';
 
 export function PageFilesZone({
   onFiles,
@@ -13,7 +11,6 @@ export function PageFilesZone({
   onFiles: (files: PickedFile[]) => void;
 }): ReactElement {
   const {t} = useTranslation();
-  const isOnline = useAppSelector(selectIsOnline);
   return (
     <>
       <UploadZone
@@ -23,13 +20,7 @@ export function PageFilesZone({
         howMany="many"
         onFiles={onFiles}
       />
-      {!isOnline && (
-        <Notice
-          accent="warning"
-          icon="cloud-off-outline"
-          title={t('catalogEditor.needsConnection')}
-        />
-      )}
+      <OfflineNotice why={t('catalogEditor.offlineMessage')} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import {useOverlays} from '../../../context/overlays.context';
 import {selectContactsOf} from '../../../features/customers/customers.selectors';
 import {removeContact} from '../../../features/customers/customers.thunks';
 import {useAttempt} from '../../../hooks/useAttempt';
+import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
 import {ContactSheet} from './ContactSheet';
 
@@ -22,6 +23,7 @@ function ContactRow({
   onEdit: () => void;
 }): ReactElement {
   const {t} = useTranslation();
+  const {isCompact} = useLayout();
   const attempt = useAttempt();
   const {confirm} = useOverlays();
   const {name, role, email, phone} = contact;
@@ -41,8 +43,8 @@ function ContactRow({
   return (
     <SwipeRow onDelete={askToDelete}>
       <View className="flex-row items-center py-3 pl-4 pr-2">
-        <Avatar name={name} size={40} />
-        <View className="flex-1 pl-3">
+        {!isCompact && <Avatar name={name} size={40} />}
+        <View className={isCompact ? 'flex-1' : 'flex-1 pl-3'}>
           <Text variant="row">{name}</Text>
           {[role, email, phone].filter(Boolean).map((line, index) => (
             <Text key={index} variant="small" tone="muted" selectable>

@@ -12,6 +12,7 @@ import {Text} from '../../../components/Text';
 import {startDraft} from '../../../features/orders/orders.thunks';
 import {selectFailedMail} from '../../../features/sharing/sharing.selectors';
 import {useAttempt} from '../../../hooks/useAttempt';
+import {useLayout} from '../../../hooks/useLayout';
 import {useAppSelector} from '../../../hooks/useStore';
 import {SIZES} from '../../../utils/theme';
 import {SendSheet} from '../../sharing/components/SendSheet';
@@ -25,6 +26,7 @@ const TABS = ['details', 'order', 'quote', 'sent'] as const;
 
 export function CustomerPane({customer}: {customer: Customer}): ReactElement {
   const {t} = useTranslation();
+  const {isCompact} = useLayout();
   const attempt = useAttempt();
   const navigation = useNavigation();
   const hasFailedLink = useAppSelector(state =>
@@ -49,7 +51,7 @@ export function CustomerPane({customer}: {customer: Customer}): ReactElement {
     <View style={styles.pane}>
       <View className="gap-3 px-4 pb-2 pt-4">
         <View className="flex-row items-center gap-3">
-          <Avatar name={customer.name} size={56} />
+          {!isCompact && <Avatar name={customer.name} size={56} />}
           <View className="flex-1">
             <Text
               variant="title"

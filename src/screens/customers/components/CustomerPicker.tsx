@@ -13,6 +13,7 @@ import {useShownCustomers} from '../../../hooks/useShownCustomers';
 import {useAppSelector} from '../../../hooks/useStore';
 import {describeCustomer} from '../describe-customer';
 import {CustomerSheet} from './CustomerSheet';
+import {NoCustomers} from './NoCustomers';
 
 interface CustomerPickerProps {
   title: string;
@@ -38,21 +39,20 @@ export function CustomerPicker(props: CustomerPickerProps): ReactElement {
   return (
     <PickerSheet
       {...props}
+      searchLabel={t('customers.find')}
       items={customers}
       search={searchCustomers}
       describe={describeCustomer}
       empty={
-        <EmptyState
-          icon="storefront-outline"
-          title={t(
-            isBuyerView ? 'buyerView.hiddenTitle' : 'customers.emptyTitle',
-          )}
-          message={t(
-            isBuyerView
-              ? 'buyerView.customersHidden'
-              : 'customers.emptyMessage',
-          )}
-        />
+        isBuyerView ? (
+          <EmptyState
+            icon="storefront-outline"
+            title={t('buyerView.hiddenTitle')}
+            message={t('buyerView.customersHidden')}
+          />
+        ) : (
+          <NoCustomers />
+        )
       }
       footer={renderFooter}>
       {newName !== undefined && (

@@ -18,6 +18,7 @@ import {useLayout} from '../../../hooks/useLayout';
 import {useMoney} from '../../../hooks/useMoney';
 import {useRecord} from '../../../hooks/useStore';
 import {RowDiscount} from '../../orders/components/RowDiscount';
+import {RowHead} from '../../orders/components/RowHead';
 import {RowNote} from '../../orders/components/RowNote';
 import {ProductPicture} from '../../products/components/ProductPicture';
 import {BreakHint} from './BreakHint';
@@ -81,18 +82,13 @@ export const DraftRow = memo(function DraftRowCard({
         className="flex-row items-center gap-3 pr-1">
         <ProductPicture product={product} side={44} />
         <View className="flex-1">
-          <Text variant="row" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="small" tone="muted">
-            {[product?.sku ?? row.sku, each].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-        <View className="items-end">
-          <Text variant="heading" isFigure>
-            {money(row.lineTotal)}
-          </Text>
-          {!isCompact && <RowDiscount row={row} />}
+          <RowHead name={name} lineTotal={row.lineTotal} nameLines={2} />
+          <View className="flex-row gap-3">
+            <Text variant="small" tone="muted" className="flex-1">
+              {[product?.sku ?? row.sku, each].filter(Boolean).join(' · ')}
+            </Text>
+            {!isCompact && <RowDiscount row={row} />}
+          </View>
         </View>
       </Touchable>
       <View className="flex-row items-center">

@@ -31,7 +31,7 @@ function selectChoices(state: RootState): Choice<string>[] {
     );
     return {
       value: draft.id,
-      label: hasTwin ? `${name} ${shortReference(draft.id)}` : name,
+      label: hasTwin ? `${shortReference(draft.id)} ${name}` : name,
       icon: draft.type === 'quote' ? 'file-document-outline' : 'cart-outline',
     };
   });

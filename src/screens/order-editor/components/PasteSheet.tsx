@@ -4,6 +4,7 @@ import {distinct} from '../../../../rules/collections';
 import {withAllAdded} from '../../../../rules/drafts';
 import type {PastedRow} from '../../../../rules/pasted-line';
 import {type LeftLine, readPastedList} from '../../../../rules/pasted-list';
+import {shorten} from '../../../../rules/shorten';
 import {Button} from '../../../components/Button';
 import {CODE_TYPING, TextField} from '../../../components/fields/TextField';
 import {Notice} from '../../../components/Notice';
@@ -39,7 +40,7 @@ function wordAdded(rows: readonly PastedRow[]): ToastContent {
 
 const wordLeft = ({text, fault}: LeftLine): string =>
   i18n.t('paste.line', {
-    text: text.trim().slice(0, QUOTED_LENGTH).replace(/\s+/g, ' '),
+    text: shorten(text.trim(), QUOTED_LENGTH).replace(/\s+/g, ' '),
     fault: i18n.t(`paste.faults.${fault}`),
   });
 

@@ -14,6 +14,7 @@ import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector} from '../../../hooks/useStore';
 import {OrderHead} from './OrderHead';
 import {RowDiscount} from './RowDiscount';
+import {RowHead} from './RowHead';
 import {RowNote} from './RowNote';
 import {Totals} from './Totals';
 
@@ -21,18 +22,13 @@ function ReadOnlyRow({row}: {row: OrderLine}): ReactElement {
   const {t} = useTranslation();
   const money = useMoney();
   return (
-    <Card className="flex-row items-center gap-3 px-4 py-3">
-      <View className="flex-1">
-        <Text variant="row">{row.name}</Text>
-        <Text variant="small" tone="muted">
-          {`${row.sku} · ${t('orders.timesPrice', {qty: row.qty, price: money(row.unitPrice)})}`}
-        </Text>
-        <RowDiscount row={row} />
-        <RowNote row={row} />
-      </View>
-      <Text variant="heading" isFigure>
-        {money(row.lineTotal)}
+    <Card className="px-4 py-3">
+      <RowHead name={row.name} lineTotal={row.lineTotal} />
+      <Text variant="small" tone="muted">
+        {`${row.sku} · ${t('orders.timesPrice', {qty: row.qty, price: money(row.unitPrice)})}`}
       </Text>
+      <RowDiscount row={row} />
+      <RowNote row={row} />
     </Card>
   );
 }

@@ -23,6 +23,7 @@ import {useAppSelector} from '../../../hooks/useStore';
 import {NewDraftSheet} from '../../order-editor/components/NewDraftSheet';
 import {HandheldScans} from '../../scanner/components/HandheldScans';
 import {useToastedScan} from '../../scanner/useToastedScan';
+import {wordAdded} from '../word-added';
 
 /** Adds a quantity to the current order. With none open, it asks whose order to start. */
 export function AddToOrderBar({product}: {product: Product}): ReactElement {
@@ -46,7 +47,7 @@ export function AddToOrderBar({product}: {product: Product}): ReactElement {
   const addTo = (id: string): Promise<void> =>
     attempt(
       editDraft(id, draft => withUnitsAdded(draft, product, qty)),
-      () => toast({message: t('products.added', {name, count: row.qty})}),
+      () => toast({message: wordAdded(product, row.qty)}),
     );
 
   return (

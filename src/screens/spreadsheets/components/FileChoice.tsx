@@ -10,6 +10,7 @@ import {
 import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {Card, Section} from '../../../components/Card';
+import {OfflineNotice} from '../../../components/OfflineNotice';
 import {Page} from '../../../components/Page';
 import {Text} from '../../../components/Text';
 import {UploadZone} from '../../../components/UploadZone';
@@ -17,7 +18,6 @@ import type {PickedFile} from '../../../device/exchange';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {useDownload} from '../hooks/useDownload';
 import {FORMATS, KindChoice} from './Choices';
-import {OfflineNotice} from './OfflineNotice';
 
 interface FileChoiceProps {
   kind: SheetKind;
@@ -35,7 +35,7 @@ export function FileChoice({kind, onFile}: FileChoiceProps): ReactElement {
   return (
     <Page>
       <KindChoice kind={kind} />
-      <OfflineNotice />
+      <OfflineNotice why={t('sheets.offlineMessage')} />
       <Text tone="soft">{t(`sheets.import.about.${kind}`)}</Text>
       <UploadZone
         label={t('sheets.import.choose')}

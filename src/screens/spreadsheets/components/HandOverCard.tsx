@@ -20,7 +20,7 @@ export function HandOverCard(): ReactElement {
   const {orderCount: count = 0, total = ''} = desk.handOver?.waiting ?? {};
 
   function describe(): string {
-    if (!isOnline || desk.hasFailed) {
+    if (!isOnline || desk.failure) {
       return t(`sheets.handOver.${isOnline ? 'unknown' : 'offline'}`);
     }
     if (!desk.handOver) {

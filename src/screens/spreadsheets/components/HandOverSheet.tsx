@@ -1,19 +1,21 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {ExportBatch, SheetFormat} from '../../../../models/spreadsheets';
 import {Button, IconButton} from '../../../components/Button';
 import {Card, RowGroup, Section} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
+import {OfflineNotice} from '../../../components/OfflineNotice';
 import {Row} from '../../../components/Row';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {useMoney} from '../../../hooks/useMoney';
 import {formatMoment} from '../../../utils/format';
+import {wordFailure} from '../../../utils/wording';
 import {useDownload} from '../hooks/useDownload';
 import {batchFile, type HandOverDesk} from '../hooks/useHandOver';
 import {FormatChoice} from './Choices';
-import {OfflineNotice} from './OfflineNotice';
 
 const BATCHES_PER_PAGE = 20;
 
@@ -58,7 +60,7 @@ export function HandOverSheet({
   const download = useDownload();
   const [format, setFormat] = useState<SheetFormat>('csv');
   const [shown, setShown] = useState(BATCHES_PER_PAGE);
-  const {handOver, undelivered} = desk;
+  const {handOver, failure, undelivered} = desk;
   const batches = handOver?.batches ?? [];
   return (
     <Sheet
@@ -75,7 +77,14 @@ export function HandOverSheet({
           onPress={() => desk.exportWaiting(format)}
         />
       }>
-      <OfflineNotice />
+      <OfflineNotice why={t('sheets.offlineMessage')} />
+      {failure && failure.code !== 'offline' && (
+        <Notice accent="danger" title={wordFailure(failure)}>
+          <View className="flex-row">
+            <Button label={t('common.retry')} isSmall onPress={desk.retry} />
+          </View>
+        </Notice>
+      )}
       {undelivered && (
         <Notice
           accent="danger"

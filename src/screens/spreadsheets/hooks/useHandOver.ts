@@ -10,6 +10,7 @@ import {useOverlays} from '../../../context/overlays.context';
 import {selectLastSyncAt} from '../../../features/sync/sync.slice';
 import {useAttempt} from '../../../hooks/useAttempt';
 import {useAppSelector} from '../../../hooks/useStore';
+import {type Failure, failureOf} from '../../../services/failure';
 import {
   type SheetRequest,
   useCreateBatchMutation,
@@ -28,7 +29,8 @@ export const batchFile = (
 
 export interface HandOverDesk {
   handOver?: HandOver;
-  hasFailed: boolean;
+  failure?: Failure;
+  retry: () => unknown;
   /** A batch whose orders are marked, but whose file never arrived. */
   undelivered?: ExportBatch;
   forgetUndelivered: () => void;
@@ -40,7 +42,7 @@ export function useHandOver(): HandOverDesk {
   const {toast} = useOverlays();
   const attempt = useAttempt();
   const download = useDownload();
-  const {data: handOver, isError, refetch} = useHandOverQuery();
+  const {data: handOver, error: refusal, refetch} = useHandOverQuery();
   const [createBatch] = useCreateBatchMutation();
   // Even a request that got no answer may have made its batch.
   const [failedIds, setFailedIds] = useState<string[]>([]);
@@ -54,7 +56,8 @@ export function useHandOver(): HandOverDesk {
   const undelivered = handOver?.batches.find(({id}) => failedIds.includes(id));
   return {
     handOver,
-    hasFailed: isError,
+    failure: refusal ? failureOf(refusal) : undefined,
+    retry: refetch,
     undelivered,
     forgetUndelivered: () =>
       setFailedIds(ids => ids.filter(id => id !== undelivered?.id)),
