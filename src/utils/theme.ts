@@ -29,7 +29,7 @@ export const SIZES = {
   /** A phone is narrower than this. */
   compact: 600,
   /** The most that a column of text or fields stretches. */
-  readable: 760,
+  readable: 840,
   /** Room under a list for what floats over it. */
   floatClearance: 112,
 } as const;

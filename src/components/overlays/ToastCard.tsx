@@ -31,7 +31,7 @@ export function ToastCard({
   );
 
   return (
-    <View style={[styles.dock, !isCompact && styles.roomy, {top}]}>
+    <View style={[styles.dock, !isCompact && styles.centred, {top}]}>
       <Card
         role="status"
         style={[
@@ -73,19 +73,18 @@ const styles = StyleSheet.create({
   // The header's menu or back button stays in reach.
   dock: {
     position: 'absolute',
-    left: 56,
+    left: 52,
     right: 8,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  // So does the sync badge, where there is room.
-  roomy: {left: 120, right: 200},
+  centred: {right: 52},
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     width: '100%',
-    maxWidth: 460,
+    maxWidth: 420,
     padding: 2,
     paddingLeft: 10,
     borderLeftWidth: 5,

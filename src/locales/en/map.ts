@@ -30,8 +30,7 @@ export const map = {
   empty: 'Customers with an address appear here',
   loading: 'Loading the map…',
   failedTitle: 'The map could not be loaded',
-  failedMessage:
-    'Connect, and open the app again. From then on the map works offline.',
+  failedMessage: 'Connect, and open the map again.',
   noPosition: {
     denied:
       'Linefolio may not use your location. You can allow it in this device’s settings.',

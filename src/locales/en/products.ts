@@ -39,6 +39,8 @@ export const products = {
   someCustomers: 'Selected customers',
   addToOrder: 'Add to order',
   wouldMake: 'Makes {{qty, number}} at {{price}}: {{total}}',
+  wouldMakeLess:
+    'Makes {{qty, number}} at {{price}}, {{percent}}% off: {{total}}',
   added: '{{name}}: {{count, number}} on the order',
   onOrder: '{{count, number}} on the order',
 };

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Product} from '../../../../models/product';
-import {IconButton} from '../../../components/Button';
+import {Button, IconButton} from '../../../components/Button';
 import {DragSurface} from '../../../components/DragSurface';
 import {Pager} from '../../../components/media/Pager';
 import {Picture} from '../../../components/media/Picture';
@@ -112,6 +112,7 @@ export function Gallery({
     );
   }
 
+  const Enlarge = count > 1 ? IconButton : Button;
   const Stage = height ? View : DragSurface;
   const gallery = (
     <View className={height ? 'gap-3' : 'flex-1 gap-3'}>
@@ -127,20 +128,29 @@ export function Gallery({
           isInScroll={height !== undefined}
           takesFocus={isFullScreen}
         />
-        <View style={[styles.corner, {backgroundColor: colors.scrim}]}>
-          <IconButton
-            label={t(isFullScreen ? 'common.close' : 'media.fullScreen')}
-            icon={isFullScreen ? 'close' : 'arrow-expand'}
-            kind="onFill"
+        {isFullScreen && (
+          <View style={[styles.corner, {backgroundColor: colors.scrim}]}>
+            <IconButton
+              label={t('common.close')}
+              icon="close"
+              kind="onFill"
+              onPress={switchSize}
+            />
+          </View>
+        )}
+      </Stage>
+      <View className="flex-row items-center justify-center gap-2">
+        {count > 1 && <GalleryStrip {...place} imageUrls={imageUrls} />}
+        {!isFullScreen && (
+          <Enlarge
+            label={t('media.fullScreen')}
+            icon="arrow-expand"
+            kind="quiet"
+            isSmall
             onPress={switchSize}
           />
-        </View>
-      </Stage>
-      {count > 1 && (
-        <View className="flex-row justify-center">
-          <GalleryStrip {...place} imageUrls={imageUrls} />
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
   return isFullScreen && isFocused ? (

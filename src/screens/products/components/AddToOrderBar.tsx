@@ -20,6 +20,7 @@ import {
 } from '../../../hooks/useCurrentOrder';
 import {useMoney} from '../../../hooks/useMoney';
 import {useAppSelector} from '../../../hooks/useStore';
+import {formatNumber} from '../../../utils/format';
 import {NewDraftSheet} from '../../order-editor/components/NewDraftSheet';
 import {HandheldScans} from '../../scanner/components/HandheldScans';
 import {useToastedScan} from '../../scanner/useToastedScan';
@@ -55,11 +56,15 @@ export function AddToOrderBar({product}: {product: Product}): ReactElement {
       <FootBar>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="small" tone="muted">
-            {t('products.wouldMake', {
-              qty: row.qty,
-              price: money(row.unitPrice),
-              total: money(row.lineTotal),
-            })}
+            {t(
+              row.percentOff ? 'products.wouldMakeLess' : 'products.wouldMake',
+              {
+                percent: formatNumber(row.percentOff ?? 0),
+                qty: row.qty,
+                price: money(row.unitPrice),
+                total: money(row.lineTotal),
+              },
+            )}
           </Text>
           {onOrder > 0 && (
             <Badge
