@@ -6,6 +6,7 @@ import {BOTH_STORES} from '../../dev/testing/postgres-server';
 import {addSmallCompany} from '../../dev/testing/small-company';
 import {Tablet} from '../../dev/testing/tablet';
 import {buildCoreServer} from '../core-app';
+import {readersOf} from './log-pages';
 import {pagePreparer} from './prepare-pages';
 import {ReadyPages} from './ready-pages';
 
@@ -96,6 +97,21 @@ describe.each(BOTH_STORES)('a download from scratch on %s', (_, start) => {
     const served = await Promise.all(made.mock.results.map(it => it.value));
     expect(new Set([...ready, ...served]).size).toBe(ready.length);
     expect(new Set(served).size).toBe(ready.length);
+  });
+
+  test('has each page made once, however many ask for it together', async () => {
+    const pages = new ReadyPages();
+    const made = await Promise.all(
+      [manager, rep, otherRep].map(({user}) =>
+        server.services.records.read(snapshot =>
+          pages.get(snapshot, user, '', {
+            after: 0n,
+            ...readersOf('common', user),
+          }),
+        ),
+      ),
+    );
+    expect(new Set(made).size).toBe(1);
   });
 
   test('goes on where it was cut off, and catches up with what changed meanwhile', async () => {

@@ -1,5 +1,6 @@
 import {promisify} from 'node:util';
 import {gzip} from 'node:zlib';
+import {Mutex} from 'async-mutex';
 import {LRUCache} from 'lru-cache';
 import {ENTITIES, type Entity, type RecordOf} from '../../models/entities';
 import {bucketCapacity, packBuckets} from '../../models/packed';
@@ -35,13 +36,30 @@ export class ReadyPages {
     sizeCalculation: page => page.gzipped.length,
   });
 
-  async get(
+  /** Whoever asks for a page that is being made waits for it, and does not make it too. */
+  private readonly turns = new LRUCache<string, Mutex>({
+    max: 1000,
+    memoMethod: () => new Mutex(),
+  });
+
+  get(
     snapshot: Snapshot,
     user: User,
     epoch: string,
     query: LogQuery,
   ): Promise<ReadyPage> {
     const key = [epoch, query.after, query.audiences, query.except].join(' ');
+    return this.turns
+      .memo(key)
+      .runExclusive(() => this.findOrBuild(snapshot, user, key, query));
+  }
+
+  private async findOrBuild(
+    snapshot: Snapshot,
+    user: User,
+    key: string,
+    query: LogQuery,
+  ): Promise<ReadyPage> {
     const known = this.cache.get(key);
     if (known) {
       const counts = await snapshot.countLog({...query, upTo: known.last});
