@@ -3,9 +3,11 @@ import {type ReactElement, useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, type ScrollView, StyleSheet} from 'react-native';
 import {ActionButton} from '../../components/ActionButton';
+import {type Action, Button} from '../../components/Button';
 import {Page} from '../../components/Page';
 import {Screen} from '../../components/shell/Screen';
 import {useTheme} from '../../context/theme.context';
+import {useLayout} from '../../hooks/useLayout';
 import {useAppDispatch} from '../../hooks/useStore';
 import {synchronize} from '../../sync/synchronize';
 import {SIZES} from '../../utils/theme';
@@ -19,12 +21,18 @@ const WIDEST = 1400;
 export function HomeScreen(): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const {isWide} = useLayout();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [isRefreshing, setRefreshing] = useState(false);
   const [isStarting, setStarting] = useState(false);
   const page = useRef<ScrollView>(null);
   const scrollToTop = useCallback(() => page.current?.scrollTo({y: 0}), []);
+  const newOrder: Action = {
+    label: t('orders.new.order'),
+    icon: 'cart-plus',
+    onPress: () => setStarting(true),
+  };
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
@@ -37,7 +45,7 @@ export function HomeScreen(): ReactElement {
       <Page
         ref={page}
         maxWidth={WIDEST}
-        contentContainerStyle={styles.page}
+        contentContainerStyle={!isWide && styles.underButton}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
@@ -48,17 +56,12 @@ export function HomeScreen(): ReactElement {
         }>
         <SetupChecklist />
         <AlertStrip />
-        <SalesPanel scrollToTop={scrollToTop} />
+        <SalesPanel
+          scrollToTop={scrollToTop}
+          barEnd={isWide && <Button isSmall {...newOrder} />}
+        />
       </Page>
-      <ActionButton
-        actions={[
-          {
-            label: t('orders.new.order'),
-            icon: 'cart-plus',
-            onPress: () => setStarting(true),
-          },
-        ]}
-      />
+      {!isWide && <ActionButton actions={[newOrder]} />}
       {isStarting && (
         <NewDraftSheet
           type="order"
@@ -71,5 +74,5 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: {paddingBottom: SIZES.floatClearance},
+  underButton: {paddingBottom: SIZES.floatClearance},
 });

@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback, useState} from 'react';
+import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {periodChosen} from '../../../features/dashboard/dashboard.slice';
 import {selectIsManager} from '../../../features/session/session.selectors';
@@ -13,8 +13,10 @@ import {Timestamp} from './Timestamp';
 /** The figures, under the controls that say whose and for when. */
 export function SalesPanel({
   scrollToTop,
+  barEnd,
 }: {
   scrollToTop: () => void;
+  barEnd: ReactNode;
 }): ReactElement {
   const dispatch = useAppDispatch();
   const isManager = useAppSelector(selectIsManager);
@@ -43,6 +45,7 @@ export function SalesPanel({
         }}>
         {isManager && <RepFilter repId={repId} onChange={setRepId} />}
         <Timestamp asOf={shown.asOf} />
+        {barEnd}
       </PeriodBar>
       {shown.figures ? (
         <FigureCards

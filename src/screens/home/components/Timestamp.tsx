@@ -20,17 +20,21 @@ export function Timestamp({asOf}: {asOf?: string}): ReactElement {
   const {isCompact} = useLayout();
   const isOnline = useAppSelector(selectIsOnline);
   const count = useAppSelector(selectUncountedOrders);
+  const align = isCompact ? 'text-center' : 'text-right';
   return (
-    <View className={isCompact ? 'items-center' : 'grow items-end'}>
+    <View className={isCompact ? undefined : 'grow basis-32'}>
       {asOf && (
-        <Text variant="small" tone={isOnline ? 'muted' : 'warning'}>
+        <Text
+          variant="small"
+          tone={isOnline ? 'muted' : 'warning'}
+          className={align}>
           {t(isOnline ? 'home.asOf' : 'home.offlineAsOf', {
             when: formatMoment(asOf),
           })}
         </Text>
       )}
       {count > 0 && (
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" className={align}>
           {t('home.notCounted', {count})}
         </Text>
       )}
