@@ -7,7 +7,7 @@ import {readersOf} from './log-pages';
 import type {ReadyPages} from './ready-pages';
 
 const POLL_MS = 2000;
-/** Fewer changes than this are packed while a device waits, without its noticing. */
+/** First syncs are rare, so after fewer changes a page is made again only when a device asks. */
 const MANY_CHANGES = 1000;
 
 /** Each run of pages once, with someone who may read it. */
