@@ -47,20 +47,22 @@ export function pagePreparer(
 ): (stop?: AbortSignal) => Promise<void> {
   let prepared = 0n;
   let seen: bigint | undefined;
+  let dealtWith: bigint | undefined;
   return async stop => {
-    const isDue = await records.read(async snapshot => {
-      const before = seen;
-      seen = await snapshot.lastStamp();
-      return (
-        seen === before &&
-        (await snapshot.readLog({after: prepared}, MANY_CHANGES)).length ===
-          MANY_CHANGES
-      );
-    });
-    if (isDue) {
-      await prepareAll(records, pages, stop);
-      prepared = seen ?? prepared;
+    const last = await records.read(snapshot => snapshot.lastStamp());
+    const isQuiet = last === seen;
+    seen = last;
+    if (!isQuiet || last === dealtWith) {
+      return;
     }
+    const changes = await records.read(snapshot =>
+      snapshot.readLog({after: prepared, upTo: last}, MANY_CHANGES),
+    );
+    if (changes.length === MANY_CHANGES) {
+      await prepareAll(records, pages, stop);
+      prepared = last;
+    }
+    dealtWith = last;
   };
 }
 
